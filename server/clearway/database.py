@@ -1,0 +1,59 @@
+"""The SQLAlchemy engine and the declarative base of every model."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import datetime
+
+from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, registry
+
+from clearway.settings import StorageSettings
+
+CONNECT_TIMEOUT_S = 5
+POOL_SIZE = 20
+POOL_TIMEOUT_S = 5
+
+CONSTRAINT_NAMING_CONVENTION = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "ck": "ck_%(table_name)s_%(constraint_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_name)s",
+    "pk": "pk_%(table_name)s",
+}
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(naming_convention=CONSTRAINT_NAMING_CONVENTION),
+        type_annotation_map={datetime: DateTime(timezone=True), str: Text},
+    )
+
+
+def get_sqlalchemy_url(database_url: str) -> URL:
+    """Return the plain `postgresql://` address `database_url` with the psycopg 3 driver."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> Engine:
+    """Create an engine whose pool replaces the connections that a database restart has closed."""
+    return create_engine(
+        get_sqlalchemy_url(database_url),
+        pool_pre_ping=True,
+        pool_size=POOL_SIZE,
+        pool_timeout=POOL_TIMEOUT_S,
+        # Parameters hold coordinates and search text, which must not reach a log.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_S},
+    )
+
+
+@contextmanager
+def open_session(settings: StorageSettings) -> Iterator[Session]:
+    """Yield a session for one command or task, and commit it unless the block raises."""
+    engine = create_database_engine(settings.database_url)
+    try:
+        with Session(engine, expire_on_commit=False) as session:
+            yield session
+            session.commit()
+    finally:
+        engine.dispose()

@@ -1,0 +1,36 @@
+"""Configuration read from environment variables."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+from zoneinfo import ZoneInfo
+
+from pydantic import Field, HttpUrl, PositiveInt, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+
+
+class StorageSettings(BaseSettings):
+    """Settings of the command line, the worker and the migrations. None of them is required."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = "postgresql://localhost:5432/clearway"
+    data_directory: Path = Path(__file__).resolve().parents[1] / "data"
+    celery_broker_url: str | None = None
+    map_time_zone: ZoneInfo = ZoneInfo("Europe/London")
+    share_event_retention_days: PositiveInt = 90
+
+
+class Settings(StorageSettings):
+    """Settings of an API process. A field without a default must be set for it to start."""
+
+    secret_key: Annotated[SecretStr, Field(min_length=MIN_SECRET_KEY_LENGTH)]
+    public_url: HttpUrl
+
+    mail_from: str
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
