@@ -10,6 +10,8 @@ from clearway.model_registry import import_all_models
 from clearway.settings import Settings, StorageSettings
 from dev.database import create_database, drop_database, migrate_database, replace_database_name
 
+pytest_plugins = ["tests.support.osm"]
+
 
 @pytest.fixture(scope="session")
 def database_url():
