@@ -1,3 +1,11 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["imagery"])
+from clearway.imagery.schemas import StreetImage
+from clearway.schemas import Position
+
+router = APIRouter(prefix="/imagery", tags=["imagery"])
+
+
+@router.post("/lookup")
+def find_street_image(destination: Position) -> StreetImage:
+    raise NotImplementedError

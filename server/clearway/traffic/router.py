@@ -1,3 +1,10 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["traffic"])
+from clearway.traffic.schemas import TrafficConditions, TrafficRequest
+
+router = APIRouter(prefix="/traffic", tags=["traffic"])
+
+
+@router.post("/conditions")
+def get_traffic_conditions(body: TrafficRequest) -> TrafficConditions:
+    raise NotImplementedError

@@ -1,0 +1,42 @@
+"""Request and response bodies of the traffic endpoint."""
+
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from clearway.schemas import ApiModel, Position
+
+
+class TrafficKind(StrEnum):
+    CLOSURE = "closure"
+    CONGESTION = "congestion"
+
+
+class TrafficRequest(ApiModel):
+    crew_position: Position | None = None
+    """Selects the nearby part of the imported speeds, which are omitted without it."""
+
+
+class TrafficStretch(ApiModel):
+    """One directed edge of the road graph."""
+
+    edge_index: int
+    """Valid only in a graph or pack of the response's `dataVersion`."""
+    polyline: str
+    """The whole edge in the direction of travel, encoded at precision 6."""
+    delay_ds: int
+    """The time that congestion adds to the edge, in tenths of a second, or -1 if it is closed."""
+
+
+class TrafficCondition(ApiModel):
+    id: UUID
+    kind: TrafficKind
+    road_name: str | None
+    note: str | None
+    ends_at: datetime
+    stretches: list[TrafficStretch]
+
+
+class TrafficConditions(ApiModel):
+    data_version: str
+    conditions: list[TrafficCondition]
