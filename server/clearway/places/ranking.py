@@ -1,0 +1,146 @@
+"""Scoring of candidates. One point is one distinctive query word found in a place's name."""
+
+import math
+from collections.abc import Iterable
+from typing import NamedTuple
+
+from clearway.places.candidates import Candidate, Located, estimate_distance_m
+from clearway.places.categories import MINOR_CATEGORIES, PROMINENT_CATEGORIES, SETTLEMENT_RADII_M
+from clearway.places.house_numbers import list_related_numbers
+from clearway.places.matching import NameMatch, match_context, match_name, sum_word_weights
+from clearway.places.query import Query
+from clearway.places.schemas import MatchType
+
+# The fraction of its weight that a query word earns in a place's context, and in the name of a
+# settlement or postcode that is merely near the place.
+CONTEXT_FACTOR = 0.8
+NEARBY_AREA_FACTOR = 0.4
+AREA_RADII_M = {**SETTLEMENT_RADII_M, "postcode": 500}
+
+PROMINENCE_BONUS = 0.15
+# Multiplies ln(1 + kilometres from the crew).
+DISTANCE_COST = 0.1
+# For a street that directly follows a number, whether or not that house is mapped.
+ADDRESS_FORM_BONUS = 1.5
+
+# A house outranks its street by less than a correction costs, so a missing number is reported
+# as the street rather than found in a street of a similar name, or in one 20 km further away.
+EXACT_NUMBER_BONUS = 0.3
+INCLUDED_NUMBER_BONUS = 0.2
+RELATED_NUMBER_BONUS = 0.08
+# For each further query word that tells two houses of one number apart: a unit, a postcode.
+HOUSE_DETAIL_BONUS = 0.02
+
+
+class Match(NamedTuple):
+    score: float
+    place: Candidate
+    # The indexes of the query's words that the place accounts for.
+    word_indexes: frozenset[int]
+    # For a street or a postcode, the index of the query word that is the house number.
+    number_index: int | None = None
+
+
+def get_prominence(place: Candidate) -> float:
+    if place.category in MINOR_CATEGORIES:
+        return -PROMINENCE_BONUS
+    is_prominent = place.category in PROMINENT_CATEGORIES and place.category != "postcode"
+    return PROMINENCE_BONUS if is_prominent else 0
+
+
+def get_number_bonus(number: str, house: Candidate) -> float | None:
+    if number == house.number_keys[0]:
+        return EXACT_NUMBER_BONUS
+    if number in house.number_keys:
+        return INCLUDED_NUMBER_BONUS
+    if set(list_related_numbers(number)).intersection(house.number_keys):
+        return RELATED_NUMBER_BONUS
+    return None
+
+
+class Ranker:
+    def __init__(self, query: Query, places: Iterable[Candidate], bias: Located | None) -> None:
+        self.query = query
+        self.bias = bias
+        self.name_matches: dict[str, NameMatch] = {}
+        # The settlements and postcodes that the query names in full.
+        self.areas = [
+            place
+            for place in places
+            if place.category in AREA_RADII_M and self.match_best_name(place).completeness == 1
+        ]
+
+    def match_best_name(self, place: Candidate) -> NameMatch:
+        for name in place.names:
+            if name not in self.name_matches:
+                self.name_matches[name] = match_name(self.query, name)
+        return max((self.name_matches[name] for name in place.names), key=lambda m: m.score)
+
+    def sum_weights(self, word_indexes: Iterable[int]) -> float:
+        return sum_word_weights(self.query.words[index] for index in word_indexes)
+
+    def get_distance_cost(self, place: Candidate) -> float:
+        distance_m = estimate_distance_m(self.bias, place) if self.bias else 0
+        return DISTANCE_COST * math.log1p(distance_m / 1000)
+
+    def match_nearby_areas(self, place: Candidate) -> set[int]:
+        return {
+            index
+            for area in self.areas
+            if estimate_distance_m(area, place) <= AREA_RADII_M[area.category]
+            for index in self.match_best_name(area).word_indexes
+        }
+
+    def find_number_index(
+        self, place: Candidate, name: NameMatch, explained: frozenset[int]
+    ) -> int | None:
+        """Return the index of the number next to a street's name; any number suits a postcode."""
+        indexes = [index for index in self.query.number_indexes if index not in name.word_indexes]
+        if not indexes or place.category not in ("street", "postcode"):
+            return None
+        start = min(name.word_indexes)
+        before = [index for index in reversed(indexes) if index < start]
+        after = [index for index in indexes if index > start]
+        # A flat or unit is the house number only if the query has no other.
+        for index in sorted(before + after, key=lambda i: not self.query.words[i][0].isdigit()):
+            words_between = range(min(index, start) + 1, max(index, start))
+            if place.match_type == MatchType.POSTCODE or explained.union(indexes).issuperset(
+                words_between
+            ):
+                return index
+        return None
+
+    def score_place(self, place: Candidate) -> Match | None:
+        name = self.match_best_name(place)
+        if not name.word_indexes:
+            return None
+        context_indexes = match_context(self.query, place.context, name.word_indexes)
+        area_indexes = self.match_nearby_areas(place) - name.word_indexes - context_indexes
+        word_indexes = name.word_indexes | context_indexes | area_indexes
+        score = (
+            name.score
+            + CONTEXT_FACTOR * self.sum_weights(context_indexes)
+            + NEARBY_AREA_FACTOR * self.sum_weights(area_indexes)
+            + get_prominence(place)
+            - self.get_distance_cost(place)
+        )
+        number_index = self.find_number_index(place, name, word_indexes)
+        if place.category == "street" and number_index == min(name.word_indexes) - 1:
+            score += ADDRESS_FORM_BONUS * name.completeness**2
+        return Match(score, place, word_indexes, number_index)
+
+    def score_house(self, house: Candidate, parent: Match, number_index: int) -> Match | None:
+        """Score a house of the street or postcode `parent`, or return None for another number."""
+        number_bonus = get_number_bonus(self.query.words[number_index], house)
+        if number_bonus is None:
+            return None
+        name_indexes = self.match_best_name(parent.place).word_indexes | {number_index}
+        details = match_context(self.query, house.context + house.number_keys, name_indexes)
+        score = parent.score + number_bonus + HOUSE_DETAIL_BONUS * len(details)
+        if parent.place.match_type == MatchType.POSTCODE:
+            # A postcode can span several streets, and the query may name another of them.
+            other_street = parent.word_indexes - name_indexes - details
+            score -= CONTEXT_FACTOR * self.sum_weights(
+                other_street - self.match_nearby_areas(house)
+            )
+        return Match(score, house, parent.word_indexes | name_indexes | details)
