@@ -10,6 +10,7 @@ from clearway.entitlements.router import router as entitlements_router
 from clearway.imagery.router import router as imagery_router
 from clearway.live_updates.router import router as live_updates_router
 from clearway.map_features.router import router as map_features_router
+from clearway.map_styles.router import router as map_styles_router
 from clearway.places.router import router as places_router
 from clearway.regions.router import router as regions_router
 from clearway.routing.router import router as routing_router
@@ -39,6 +40,7 @@ for domain_router in (
     three_words_router,
     imagery_router,
     map_features_router,
+    map_styles_router,
     traffic_router,
     regions_router,
     sharing_router,
