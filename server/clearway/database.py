@@ -3,8 +3,19 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
+from enum import StrEnum
 
-from sqlalchemy import URL, DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    URL,
+    Connection,
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    create_engine,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from clearway.settings import StorageSettings
@@ -12,6 +23,7 @@ from clearway.settings import StorageSettings
 CONNECT_TIMEOUT_S = 5
 POOL_SIZE = 20
 POOL_TIMEOUT_S = 5
+MAX_ENUM_VALUE_LENGTH = 32
 
 CONSTRAINT_NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -29,6 +41,16 @@ class Base(DeclarativeBase):
     )
 
 
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Return a column type that stores the values of `enum_class` as plain strings."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=MAX_ENUM_VALUE_LENGTH,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
 def get_sqlalchemy_url(database_url: str) -> URL:
     """Return the plain `postgresql://` address `database_url` with the psycopg 3 driver."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
@@ -40,11 +62,17 @@ def create_database_engine(database_url: str) -> Engine:
         get_sqlalchemy_url(database_url),
         pool_pre_ping=True,
         pool_size=POOL_SIZE,
+        max_overflow=0,
         pool_timeout=POOL_TIMEOUT_S,
         # Parameters hold coordinates and search text, which must not reach a log.
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_S},
     )
+
+
+def connect_with_autocommit(engine: Engine) -> Connection:
+    """Return a connection for a statement that must persist even if its request then fails."""
+    return engine.connect().execution_options(isolation_level="AUTOCOMMIT")
 
 
 @contextmanager

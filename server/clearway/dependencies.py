@@ -1,18 +1,34 @@
 """FastAPI dependencies that every domain uses."""
 
-from collections.abc import Iterator
-from typing import Annotated
+from collections.abc import Callable, Iterator
+from typing import Annotated, TypeVar
 
 from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
+from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
+from clearway.database import POOL_SIZE
 from clearway.settings import Settings
+
+# A request's session keeps its connection while the request waits for a thread. If sessions could
+# exhaust the pool, every thread could block on the pool and leave none for the sessions to finish
+# on. The reserved connections are only borrowed within one thread call, so they always return.
+RESERVED_CONNECTION_COUNT = 4
+MAX_CONCURRENT_SESSIONS = POOL_SIZE - RESERVED_CONNECTION_COUNT
+
+ResultT = TypeVar("ResultT")
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
     settings: Settings = connection.app.state.settings
     return settings
+
+
+async def get_engine(connection: HTTPConnection) -> Engine:
+    engine: Engine = connection.app.state.engine
+    return engine
 
 
 def get_database_session(connection: HTTPConnection) -> Iterator[Session]:
@@ -22,5 +38,23 @@ def get_database_session(connection: HTTPConnection) -> Iterator[Session]:
         session.commit()
 
 
+async def run_in_transaction(engine: Engine, operation: Callable[[Session], ResultT]) -> ResultT:
+    """Run and commit `operation` on a thread.
+
+    An endpoint that waits for SMTP or an identity provider uses this instead of `DatabaseSession`,
+    so that a slow peer cannot occupy the sessions that routing needs.
+    """
+
+    def run_operation() -> ResultT:
+        with Session(engine, expire_on_commit=False) as session, session.begin():
+            return operation(session)
+
+    return await run_in_threadpool(run_operation)
+
+
 AppSettings = Annotated[Settings, Depends(get_settings)]
-DatabaseSession = Annotated[Session, Depends(get_database_session, scope="function")]
+DatabaseEngine = Annotated[Engine, Depends(get_engine)]
+DatabaseSession = Annotated[
+    Session,
+    Depends(get_database_session, scope="function", max_concurrency=MAX_CONCURRENT_SESSIONS),
+]

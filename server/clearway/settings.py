@@ -34,3 +34,10 @@ class Settings(StorageSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
+
+    sso_redirect_uris: list[str] = ["uk.clearway.app://sso"]
+
+    sign_in_codes_per_address_per_hour: PositiveInt = 10
+    # A whole station signs in from one NAT address at the start of a shift.
+    sign_in_requests_per_client_per_hour: PositiveInt = 1_000
+    requests_per_user_per_minute: PositiveInt = 1_200

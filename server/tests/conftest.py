@@ -1,14 +1,24 @@
 import os
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
+from clearway.accounts.models import User
 from clearway.app import create_app
+from clearway.auth.schemas import Device
+from clearway.auth.sessions import create_device_session, create_session_token
 from clearway.database import Base, create_database_engine
+from clearway.entitlements.models import PersonalEntitlement
+from clearway.entitlements.schemas import EntitlementSource
+from clearway.mail import SmtpMailSender
 from clearway.model_registry import import_all_models
+from clearway.organisations.models import Member, Organisation, OrganisationDomain
 from clearway.settings import Settings, StorageSettings
 from dev.database import create_database, drop_database, migrate_database, replace_database_name
+from dev.fake_purchase_verifier import FakePurchaseVerifier
 
 pytest_plugins = ["tests.support.osm"]
 
@@ -62,7 +72,7 @@ def session(engine, settings):
 
 @pytest.fixture
 def app(settings):
-    app = create_app(settings)
+    app = create_app(settings, SmtpMailSender(settings), FakePurchaseVerifier())
     yield app
     app.state.engine.dispose()
 
@@ -71,3 +81,88 @@ def app(settings):
 def client(app):
     with TestClient(app, base_url="https://testserver") as client:
         yield client
+
+
+@pytest.fixture
+def create_organisation(session):
+    def create(domain=None, **fields):
+        defaults = {
+            "name": "Test Ambulance Service",
+            "seat_limit": 10,
+            "licence_expires_at": datetime.now(UTC) + timedelta(days=365),
+            "oidc_issuer": "https://identity.example",
+            "oidc_client_id": "clearway",
+            "oidc_client_secret": "client-secret",
+            "domains": [OrganisationDomain(name=domain or f"{uuid4().hex}.example")],
+        }
+        organisation = Organisation(**defaults | fields)
+        session.add(organisation)
+        session.commit()
+        return organisation
+
+    return create
+
+
+@pytest.fixture
+def organisation(create_organisation):
+    return create_organisation("ambulance.example")
+
+
+@pytest.fixture
+def create_user(session):
+    """Create a member of `organisation`, or else a personal user, in trial if `entitled`."""
+
+    def create(email=None, *, organisation=None, entitled=True):
+        domain = organisation.domain_names[0] if organisation else "personal.example"
+        user = User(
+            email=email or f"{uuid4().hex}@{domain}",
+            organisation_id=organisation.id if organisation else None,
+        )
+        session.add(user)
+        session.flush()
+        if organisation:
+            session.add(Member(organisation_id=organisation.id, email=user.email))
+        elif entitled:
+            expires_at = datetime.now(UTC) + timedelta(days=14)
+            source = EntitlementSource.TRIAL
+            session.add(PersonalEntitlement(user_id=user.id, source=source, expires_at=expires_at))
+        session.commit()
+        return user
+
+    return create
+
+
+@pytest.fixture
+def user(create_user):
+    return create_user()
+
+
+@pytest.fixture
+def create_auth_headers(session, settings):
+    """Sign `user` in on a new device and return its request headers."""
+
+    def create(user):
+        device = Device(id=uuid4().hex, name="Test phone")
+        device_session = create_device_session(session, user.id, device)
+        session.commit()
+        return {"Authorization": f"Bearer {create_session_token(settings, device_session)}"}
+
+    return create
+
+
+@pytest.fixture
+def create_client(app, client):
+    """Create another client, with its own headers and cookies, of the app that `client` started."""
+
+    def create(**options):
+        other_client = TestClient(app, base_url="https://testserver", **options)
+        other_client.portal = client.portal
+        other_client.app_state.update(client.app_state)
+        return other_client
+
+    return create
+
+
+@pytest.fixture
+def signed_in_client(create_client, create_auth_headers, user):
+    return create_client(headers=create_auth_headers(user))
