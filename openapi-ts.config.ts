@@ -4,5 +4,9 @@ export default defineConfig({
   input: './server/openapi.json',
   output: './src/shared/api/generated',
   logs: { file: false, level: 'silent' },
-  plugins: [{ name: '@hey-api/client-axios', throwOnError: true }, '@hey-api/typescript', '@hey-api/sdk'],
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+  ],
 });

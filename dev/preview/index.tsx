@@ -1,0 +1,20 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../../src/App';
+import { loadFonts } from './fonts';
+import './preview.css';
+import { PreviewServices } from './PreviewServices';
+import { Workbench } from './Workbench';
+
+const MIN_WORKBENCH_WIDTH_PX = 760;
+
+function startPreview(): void {
+  const isAppView = new URLSearchParams(location.search).get('view') === 'app';
+  if (isAppView || window.innerWidth < MIN_WORKBENCH_WIDTH_PX) {
+    window.previewServices = new PreviewServices();
+    registerRootComponent(() => <App services={window.previewServices} />);
+  } else {
+    registerRootComponent(Workbench);
+  }
+}
+
+void loadFonts().then(startPreview);

@@ -1,0 +1,30 @@
+import { configureApiClient, queryClient } from './shared/api/client';
+import { setServices, type Services } from './shared/services/services';
+import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscription';
+import { startNetworkMonitoring } from './store/networkStore';
+import { attachDeviceStores } from './store/persistedStore';
+
+let runtime: Promise<Unsubscribe> | undefined;
+
+/**
+ * Starts everything that runs outside React, once per process. Android can unmount and remount
+ * the screens while a trip continues in the foreground service.
+ */
+export async function startRuntime(services: Services): Promise<void> {
+  runtime ??= startTasks(services);
+  await runtime;
+}
+
+export async function stopRuntime(): Promise<void> {
+  const stopTasks = await runtime;
+  runtime = undefined;
+  stopTasks?.();
+  queryClient.clear();
+}
+
+async function startTasks(services: Services): Promise<Unsubscribe> {
+  setServices(services);
+  configureApiClient(services);
+  const detachDeviceStores = await attachDeviceStores();
+  return combineUnsubscribes([startNetworkMonitoring(), detachDeviceStores]);
+}
