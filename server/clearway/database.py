@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 
 from sqlalchemy import (
     URL,
@@ -12,18 +13,31 @@ from sqlalchemy import (
     Engine,
     Enum,
     MetaData,
+    Select,
     Text,
     create_engine,
+    func,
     make_url,
+    select,
 )
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from clearway.settings import StorageSettings
 
-CONNECT_TIMEOUT_S = 5
+# Keepalives reveal within a minute a connection whose server disappeared without closing it.
+CONNECTION_OPTIONS = {
+    "connect_timeout": "5",
+    "keepalives_idle": "30",
+    "keepalives_interval": "10",
+    "keepalives_count": "3",
+}
 POOL_SIZE = 20
 POOL_TIMEOUT_S = 5
 MAX_ENUM_VALUE_LENGTH = 32
+
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 CONSTRAINT_NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -66,13 +80,18 @@ def create_database_engine(database_url: str) -> Engine:
         pool_timeout=POOL_TIMEOUT_S,
         # Parameters hold coordinates and search text, which must not reach a log.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S},
+        connect_args=CONNECTION_OPTIONS,
     )
 
 
 def connect_with_autocommit(engine: Engine) -> Connection:
     """Return a connection for a statement that must persist even if its request then fails."""
     return engine.connect().execution_options(isolation_level="AUTOCOMMIT")
+
+
+def count_rows(session: Session, statement: Select[Any]) -> int:
+    rows = statement.order_by(None).subquery()
+    return session.scalars(select(func.count()).select_from(rows)).one()
 
 
 @contextmanager

@@ -10,6 +10,8 @@ from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from clearway.database import POOL_SIZE
+from clearway.entitlements.purchase_verifier import PurchaseVerifier
+from clearway.mail import MailSender
 from clearway.settings import Settings
 
 # A request's session keeps its connection while the request waits for a thread. If sessions could
@@ -29,6 +31,16 @@ async def get_settings(connection: HTTPConnection) -> Settings:
 async def get_engine(connection: HTTPConnection) -> Engine:
     engine: Engine = connection.app.state.engine
     return engine
+
+
+async def get_mail_sender(connection: HTTPConnection) -> MailSender:
+    mail_sender: MailSender = connection.app.state.mail_sender
+    return mail_sender
+
+
+async def get_purchase_verifier(connection: HTTPConnection) -> PurchaseVerifier:
+    purchase_verifier: PurchaseVerifier = connection.app.state.purchase_verifier
+    return purchase_verifier
 
 
 def get_database_session(connection: HTTPConnection) -> Iterator[Session]:
@@ -53,6 +65,8 @@ async def run_in_transaction(engine: Engine, operation: Callable[[Session], Resu
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]
+AppMailSender = Annotated[MailSender, Depends(get_mail_sender)]
+AppPurchaseVerifier = Annotated[PurchaseVerifier, Depends(get_purchase_verifier)]
 DatabaseEngine = Annotated[Engine, Depends(get_engine)]
 DatabaseSession = Annotated[
     Session,

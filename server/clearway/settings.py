@@ -2,12 +2,20 @@
 
 from pathlib import Path
 from typing import Annotated, Literal
+from urllib.parse import urlsplit
 from zoneinfo import ZoneInfo
 
-from pydantic import Field, HttpUrl, PositiveInt, SecretStr
+from pydantic import Field, HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
+LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
+
+
+def is_secure_url(url: str) -> bool:
+    """Return whether requests to `url` are encrypted or stay on this host."""
+    parts = urlsplit(url)
+    return parts.scheme == "https" or (parts.scheme == "http" and parts.hostname in LOOPBACK_HOSTS)
 
 
 class StorageSettings(BaseSettings):
@@ -41,3 +49,19 @@ class Settings(StorageSettings):
     # A whole station signs in from one NAT address at the start of a shift.
     sign_in_requests_per_client_per_hour: PositiveInt = 1_000
     requests_per_user_per_minute: PositiveInt = 1_200
+
+    @property
+    def uses_https(self) -> bool:
+        return self.public_url.scheme == "https"
+
+    def get_public_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path
+
+
+class ProductionSettings(Settings):
+    @field_validator("public_url")
+    @classmethod
+    def check_public_url(cls, url: HttpUrl) -> HttpUrl:
+        if not is_secure_url(str(url)):
+            raise ValueError("must be an https:// URL, since it receives tokens and cookies")
+        return url

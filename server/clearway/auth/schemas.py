@@ -1,9 +1,11 @@
 from typing import Annotated
+from uuid import UUID
 
-from pydantic import Field
+from pydantic import BaseModel, Field
 
 from clearway.accounts.schemas import Account
 from clearway.entitlements.schemas import Entitlement
+from clearway.organisations.schemas import MemberName
 from clearway.schemas import ApiModel, ClientId, EmailAddress, UserText
 
 
@@ -12,6 +14,14 @@ class Device(ApiModel):
     """Random, and kept for the life of the installation: signing in again reuses its seat."""
     name: Annotated[UserText, Field(min_length=1, max_length=80)]
     """Shown to administrators, e.g. "Android 16 phone"."""
+
+
+class WorkIdentity(BaseModel):
+    """A person whom an organisation's identity provider has vouched for."""
+
+    organisation_id: UUID
+    email: EmailAddress
+    name: MemberName
 
 
 class EmailCodeRequest(ApiModel):

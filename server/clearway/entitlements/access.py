@@ -42,12 +42,12 @@ class Access:
 
     def check_membership(self) -> None:
         if self.is_removed_member:
-            raise MemberRemovedError("An administrator removed this member from the organisation")
+            raise MemberRemovedError
 
     def check_entitlement(self) -> None:
         self.check_membership()
         if self.state is not EntitlementState.EXPIRED:
             return
         if self.source is EntitlementSource.ENTERPRISE:
-            raise LicenceExpiredError(f"The organisation's licence expired at {self.expires_at}")
+            raise LicenceExpiredError
         raise SubscriptionRequiredError("The account has no running trial or subscription")

@@ -12,6 +12,9 @@ class WorkAccessError(ClearwayError):
 class MemberRemovedError(WorkAccessError):
     code = "member_removed"
 
+    def __init__(self) -> None:
+        super().__init__("An administrator removed this member from the organisation")
+
 
 class MemberNotListedError(WorkAccessError):
     code = "member_not_listed"
@@ -23,3 +26,6 @@ class SeatLimitReachedError(WorkAccessError):
 
 class LicenceExpiredError(WorkAccessError):
     code = "licence_expired"
+
+    def __init__(self) -> None:
+        super().__init__("The organisation's licence has expired")

@@ -65,6 +65,8 @@ class Member(Base):
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     removed_at: Mapped[datetime | None]
 
+    organisation: Mapped[Organisation] = relationship()
+
     @property
     def is_administrator(self) -> bool:
         return self.role is MemberRole.ADMINISTRATOR and self.removed_at is None

@@ -1,7 +1,14 @@
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from clearway.schemas import ApiModel
+from pydantic import BaseModel, Field
+
+from clearway.schemas import ApiModel, EmailAddress, UserText
+
+MAX_MEMBER_NAME_LENGTH = 100
+
+MemberName = Annotated[UserText, Field(max_length=MAX_MEMBER_NAME_LENGTH)]
 
 
 class LicenceStatus(StrEnum):
@@ -12,6 +19,12 @@ class LicenceStatus(StrEnum):
 class MemberRole(StrEnum):
     MEMBER = "member"
     ADMINISTRATOR = "administrator"
+
+
+class MemberFields(BaseModel):
+    email: EmailAddress
+    name: MemberName = ""
+    role: MemberRole = MemberRole.MEMBER
 
 
 class OrganisationSummary(ApiModel):

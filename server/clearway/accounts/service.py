@@ -1,0 +1,47 @@
+import hmac
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from clearway.accounts.models import User
+from clearway.auth.models import EmailCode, SsoCode
+from clearway.auth.tokens import UnauthenticatedError
+from clearway.live_updates.publishing import publish_to_user
+from clearway.live_updates.schemas import EntitlementChanged
+from clearway.settings import Settings
+
+
+def hash_email(settings: Settings, email: str) -> str:
+    """Return a digest that recognises `email` again but cannot be tested without SECRET_KEY."""
+    key = settings.secret_key.get_secret_value().encode()
+    return hmac.new(key, f"email:{email}".encode(), "sha256").hexdigest()
+
+
+def find_user(session: Session, email: str) -> User | None:
+    return session.scalar(select(User).filter_by(email=email))
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    """Return the user, serialising changes to the account until the transaction ends."""
+    user = session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise UnauthenticatedError("The account was deleted")
+    return user
+
+
+def lock_or_create_user(session: Session, email: str) -> User:
+    """Return the account of `email`, created if necessary and locked as by `lock_user`."""
+    session.execute(insert(User).values(email=email).on_conflict_do_nothing())
+    statement = select(User).filter_by(email=email).with_for_update(key_share=True)
+    return session.scalars(statement).one()
+
+
+def delete_user(session: Session, user_id: UUID) -> None:
+    """Delete the account. Foreign keys cascade to everything that it owns."""
+    user = lock_user(session, user_id)
+    session.execute(delete(EmailCode).filter_by(email=user.email))
+    session.execute(delete(SsoCode).filter_by(email=user.email))
+    session.delete(user)
+    publish_to_user(session, user_id, EntitlementChanged())
