@@ -1,0 +1,1 @@
+"""The interpretation of OpenStreetMap tags. Every function here is pure."""

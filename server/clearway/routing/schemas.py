@@ -6,6 +6,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
+from clearway.road_rules.lanes import LaneDirection
 from clearway.schemas import ApiModel, Position, UserText
 from clearway.vehicles.schemas import ExemptionKind, VehicleSpecification
 
@@ -71,17 +72,6 @@ class TurnSharpness(StrEnum):
     SLIGHT = "slight"
     NORMAL = "normal"
     SHARP = "sharp"
-
-
-class LaneDirection(StrEnum):
-    SHARP_LEFT = "sharpLeft"
-    LEFT = "left"
-    SLIGHT_LEFT = "slightLeft"
-    STRAIGHT = "straight"
-    SLIGHT_RIGHT = "slightRight"
-    RIGHT = "right"
-    SHARP_RIGHT = "sharpRight"
-    U_TURN = "uTurn"
 
 
 class Lane(ApiModel):
