@@ -1,13 +1,26 @@
 """Request and response bodies of the three-word endpoints."""
 
+import re
+import unicodedata
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
-from clearway.schemas import ApiModel, Position, UserText
+from clearway.schemas import ApiModel, Position
 
 MAX_ADDRESS_LENGTH = 100
+ADDRESS_PATTERN = re.compile(r"[^\W\d_]+(\.[^\W\d_]+){2}")
+
+
+def normalise_address(text: str) -> str:
+    address = unicodedata.normalize("NFKC", text).strip().lstrip("/ ").lower()
+    if not ADDRESS_PATTERN.fullmatch(address):
+        raise ValueError("expected three words joined by dots, such as filled.count.soap")
+    return address
+
+
+ThreeWords = Annotated[str, Field(max_length=MAX_ADDRESS_LENGTH), AfterValidator(normalise_address)]
 
 
 class ThreeWordSource(StrEnum):
@@ -16,7 +29,7 @@ class ThreeWordSource(StrEnum):
 
 
 class ThreeWordLookupRequest(ApiModel):
-    words: Annotated[UserText, Field(max_length=MAX_ADDRESS_LENGTH)]
+    words: ThreeWords
     """Three dotted words in any letter case, with or without a leading `///`."""
     crew_position: Position | None = None
 
