@@ -8,5 +8,6 @@ export default defineConfig({
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
     '@hey-api/sdk',
+    { name: 'zod', requests: false, responses: false, dates: { offset: true } },
   ],
 });

@@ -1,14 +1,1 @@
-import type { Unsubscribe } from '../../src/shared/services/subscription';
-
-export class Emitter<Value> {
-  private readonly listeners = new Set<(value: Value) => void>();
-
-  subscribe(listener: (value: Value) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => void this.listeners.delete(listener);
-  }
-
-  emit(value: Value): void {
-    this.listeners.forEach(listener => listener(value));
-  }
-}
+export { Emitter } from '../../src/shared/utils/Emitter';

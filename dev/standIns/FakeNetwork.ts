@@ -1,7 +1,7 @@
 import axios, { AxiosError, type AxiosAdapter, type AxiosInstance } from 'axios';
 import type { NetworkService, OpenSocket } from '../../src/shared/services/network';
 import type { Unsubscribe } from '../../src/shared/services/subscription';
-import { Emitter } from './Emitter';
+import { Emitter } from '../../src/shared/utils/Emitter';
 
 /** A network that can be switched off, which fails requests and closes sockets. */
 export class FakeNetwork implements NetworkService {

@@ -6,7 +6,7 @@ import type {
   PositionFix,
 } from '../../src/shared/services/positioning';
 import type { Unsubscribe } from '../../src/shared/services/subscription';
-import { Emitter } from './Emitter';
+import { Emitter } from '../../src/shared/utils/Emitter';
 
 export class FakeLocation implements LocationService {
   readonly fixes = new Emitter<PositionFix>();

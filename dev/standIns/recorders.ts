@@ -9,7 +9,7 @@ import type {
   ShareOutcome,
   ShareService,
 } from '../../src/shared/services/system';
-import { Emitter } from './Emitter';
+import { Emitter } from '../../src/shared/utils/Emitter';
 
 export class RecordingSpeech implements SpeechService {
   readonly utterances: string[] = [];
