@@ -61,7 +61,7 @@ WHERE f.kind <> 'entrance' AND NOT ST_IsEmpty(located.position);
 ANALYZE located_features (kind, category, street_key, geohash, postcode);
 
 -- The locality of a geohash cell (about 150 m) is the settlement that is nearest for its size.
--- The square root lets a suburb win over the city around it.
+-- The size is capped so that a suburb wins over the city around it.
 CREATE TEMP TABLE cell_localities ON COMMIT DROP AS
 SELECT geohash, settlement.label AS locality, settlement.names AS locality_names
 FROM (SELECT DISTINCT geohash FROM located_features) AS cells
@@ -72,7 +72,7 @@ CROSS JOIN LATERAL (
         FROM settlements ORDER BY position <-> centre LIMIT 5
     ) AS nearest
     WHERE distance_m < 2 * radius_m
-    ORDER BY distance_m / sqrt(radius_m) LIMIT 1
+    ORDER BY distance_m / sqrt(least(radius_m, 3000)) LIMIT 1
 ) AS settlement;
 
 -- Ways and addresses that share a street name and lie close together form one street. Addresses
@@ -161,6 +161,18 @@ FROM (
         array_remove(array_agg(DISTINCT street_key), NULL) AS context
     FROM features WHERE postcode IS NOT NULL GROUP BY postcode
 ) AS postcodes;
+
+-- Postcode districts, such as BS5: the nearest answer for a postcode that the map lacks.
+INSERT INTO assembled_places (
+    match_type, category, label, address, locality, position, names, context
+)
+SELECT
+    'postcode', 'postcode_district', district,
+    concat_ws(', ', district, mode() WITHIN GROUP (ORDER BY locality)),
+    mode() WITHIN GROUP (ORDER BY locality),
+    ST_GeometricMedian(ST_Collect(position)), ARRAY[lower(district)], '{}'
+FROM assembled_places, split_part(postcode, ' ', 1) AS district
+WHERE category = 'postcode' GROUP BY district;
 
 -- Houses and named places, ordered so that the houses of a street share database pages.
 INSERT INTO assembled_places (

@@ -5,6 +5,9 @@ from collections.abc import Mapping
 EMERGENCY_HOSPITAL = "emergency_hospital"
 HOUSE = "house"
 JUNCTION = "junction"
+POSTCODE = "postcode"
+POSTCODE_DISTRICT = "postcode_district"
+STREET = "street"
 
 # How far from its centre the name of a settlement still describes an address.
 SETTLEMENT_RADII_M = {
@@ -19,7 +22,7 @@ SETTLEMENT_RADII_M = {
 }
 PROMINENT_CATEGORIES = {
     *SETTLEMENT_RADII_M,
-    *("street", "road", "postcode", JUNCTION, EMERGENCY_HOSPITAL, "hospital", "station"),
+    *(STREET, "road", POSTCODE_DISTRICT, JUNCTION, EMERGENCY_HOSPITAL, "hospital", "station"),
 }
 # These are usually named after a street or another place, which a search should find first.
 MINOR_CATEGORIES = {"bus_stop", "parking", "bicycle_rental", "car_sharing", "artwork", "memorial"}

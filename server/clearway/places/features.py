@@ -169,9 +169,12 @@ def list_street_features(tags: Tags) -> Iterator[Feature]:
 def create_junction(junction_tags: Tags, road_number: str) -> Feature:
     """Return a motorway junction, which has a `ref`, a `name` or both."""
     number, name = junction_tags.get("ref"), junction_tags.get("name")
-    titles = [number and f"{road_number} Junction {number}", name and f"{road_number} {name}"]
-    label = next(filter(None, titles))
-    return Feature("place", JUNCTION, label, normalise_phrases(titles), [JUNCTION], [])
+    titles = (
+        [f"{road_number} Junction {number}", f"Junction {number} {road_number}"] if number else []
+    )
+    if name:
+        titles.append(f"{road_number} {name}")
+    return Feature("place", JUNCTION, titles[0], normalise_phrases(titles), [JUNCTION], [])
 
 
 def create_entrance(tags: Tags) -> Feature | None:

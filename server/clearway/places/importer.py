@@ -6,6 +6,7 @@ from pathlib import Path
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
 
+from clearway.bulk_copy import copy_rows
 from clearway.places.categories import SETTLEMENT_RADII_M
 from clearway.places.keys import compute_key_tiers, get_cell
 from clearway.places.models import Place

@@ -16,6 +16,7 @@ MAX_KEY_ROW_COUNT = 5_000
 MAX_PREFIX_ROW_COUNT = 500
 # A place one tier higher must be this much nearer to be preferred (0.05 degrees is 5.5 km).
 TIER_DISTANCE_DEG = 0.05
+MIN_WORD_SIMILARITY = 0.4
 
 
 def build_key_lookup(condition: str, max_row_count: int) -> str:
@@ -76,10 +77,12 @@ SELECT_KNOWN_WORDS = text("""
     WHERE map_version_id = :map_version_id AND word = ANY(string_to_array(:words, ' '))
 """)
 
-SELECT_SIMILAR_WORDS = text("""
+SELECT_SIMILAR_WORDS = text(f"""
     SELECT word FROM place_words
-    WHERE map_version_id = :map_version_id AND word % :word
+    WHERE word % :word AND similarity(word, :word) >= {MIN_WORD_SIMILARITY}
         AND abs(length(word) - length(:word)) <= 2
+        -- Adding zero keeps the planner on the trigram index.
+        AND map_version_id + 0 = :map_version_id
     ORDER BY similarity(word, :word) DESC, word LIMIT 3
 """)
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from clearway.places.categories import PROMINENT_CATEGORIES
+from clearway.places.categories import POSTCODE, PROMINENT_CATEGORIES
 from clearway.places.house_numbers import is_number_word
 from clearway.places.text import is_generic_word
 
@@ -28,17 +28,27 @@ def list_spans(word_count: int) -> Iterator[tuple[int, int]]:
             yield start, end
 
 
+def is_specific_word(word: str) -> bool:
+    return not is_generic_word(word) and not is_number_word(word)
+
+
+def is_useful_part(words: list[str], start: int, end: int) -> bool:
+    """Reject parts of a name that thousands share, such as "road" and "road station"."""
+    if start > 0 and is_generic_word(words[start]):
+        return False
+    return any(map(is_specific_word, words[start:end]))
+
+
 def compute_key_tiers(names: list[str], category: str) -> dict[str, int]:
     """Return the tier of each key of a place: lowest for the whole name of a prominent one."""
     tiers: dict[str, int] = {}
     for name in names:
         words = name.split()
         for start, end in list_spans(len(words)):
-            key_words = words[start:end]
-            is_partial = key_words != words
-            if is_partial and all(is_generic_word(w) or is_number_word(w) for w in key_words):
+            is_partial = end - start < len(words)
+            if is_partial and (category == POSTCODE or not is_useful_part(words, start, end)):
                 continue
-            key = "".join(key_words)
+            key = "".join(words[start:end])
             tier = (category not in PROMINENT_CATEGORIES) + is_partial + (start > 0)
             tiers[key] = min(tier, tiers.get(key, tier))
     return tiers

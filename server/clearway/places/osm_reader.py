@@ -1,7 +1,7 @@
 """A stream of the searchable features of an OpenStreetMap file."""
 
 from collections.abc import Container, Iterator
-from itertools import pairwise
+from itertools import islice, pairwise
 from pathlib import Path
 
 import osmium
@@ -73,7 +73,8 @@ class FeatureReader:
                         self.associated_streets[member.type, member.ref] = parent.tags["name"]
 
     def read_tags(self, osm_object: Node | Way) -> Tags:
-        tags = dict(osm_object.tags)
+        # Exhausting osmium's iterator raises a C++ exception, which costs more than the copy.
+        tags = dict(islice(osm_object.tags, len(osm_object.tags)))
         if street := self.associated_streets.get((osm_object.type_str(), osm_object.id)):
             tags.setdefault("addr:street", street)
         return tags

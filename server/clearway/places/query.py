@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import NamedTuple
 
 from clearway.places.house_numbers import is_number_word
@@ -12,7 +12,9 @@ from clearway.places.text import get_canonical_word
 MIN_PREFIX_LENGTH = 2
 
 PREFIX_COST = 0.35
-CORRECTION_COST = 0.45
+
+# For each typed word, the cost of reading it as each other word.
+Corrections = Mapping[str, Mapping[str, float]]
 
 POSTCODE_PATTERN = re.compile(r"[a-z]{1,2}\d[a-z\d]? \d[a-z]{2}")
 
@@ -27,10 +29,7 @@ class Phrase(NamedTuple):
 
 
 class Query:
-    def __init__(
-        self, typed_words: list[str], corrections: Mapping[str, Sequence[str]] | None = None
-    ) -> None:
-        """`typed_words` is from `split_words`; `corrections` maps them to other spellings."""
+    def __init__(self, typed_words: list[str], corrections: Corrections) -> None:
         self.typed_words = typed_words
         self.words = [get_canonical_word(word) for word in typed_words]
         # Keyed like `place_keys`, by the words without spaces.
@@ -41,21 +40,21 @@ class Query:
             index for index in range(len(self.words)) if self.is_house_number(index)
         ]
         for start, end in list_spans(len(self.words)):
-            self.add_phrases(start, end, corrections or {})
+            self.add_phrases(start, end, corrections)
 
     def is_house_number(self, index: int) -> bool:
         is_inward_code = POSTCODE_PATTERN.fullmatch(" ".join(self.words[index - 1 : index + 1]))
         return is_number_word(self.words[index]) and not is_inward_code
 
-    def add_phrases(self, start: int, end: int, corrections: Mapping[str, Sequence[str]]) -> None:
+    def add_phrases(self, start: int, end: int, corrections: Corrections) -> None:
         words, typed_words = self.words[start:end], self.typed_words[start:end]
         # As typed too: a space inside a word can leave a part that looks like an abbreviation.
         for key in {"".join(words), "".join(typed_words)}:
             self.phrases[key].append(Phrase(start, end, 0))
         for index, word in enumerate(typed_words):
-            for correction in corrections.get(word, []):
+            for correction, cost in corrections.get(word, {}).items():
                 key = "".join([*words[:index], correction, *words[index + 1 :]])
-                self.phrases[key].append(Phrase(start, end, CORRECTION_COST))
+                self.phrases[key].append(Phrase(start, end, cost))
 
         prefix = "".join([*words[:-1], typed_words[-1]])
         is_number = end - start == 1 and is_number_word(prefix)

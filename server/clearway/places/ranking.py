@@ -5,8 +5,16 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from clearway.places.candidates import Candidate, Located, estimate_distance_m
-from clearway.places.categories import MINOR_CATEGORIES, PROMINENT_CATEGORIES, SETTLEMENT_RADII_M
+from clearway.places.categories import (
+    MINOR_CATEGORIES,
+    POSTCODE,
+    POSTCODE_DISTRICT,
+    PROMINENT_CATEGORIES,
+    SETTLEMENT_RADII_M,
+    STREET,
+)
 from clearway.places.house_numbers import list_related_numbers
+from clearway.places.keys import is_specific_word
 from clearway.places.matching import NameMatch, match_context, match_name, sum_word_weights
 from clearway.places.query import Query
 from clearway.places.schemas import MatchType
@@ -15,7 +23,7 @@ from clearway.places.schemas import MatchType
 # settlement or postcode that is merely near the place.
 CONTEXT_FACTOR = 0.8
 NEARBY_AREA_FACTOR = 0.4
-AREA_RADII_M = {**SETTLEMENT_RADII_M, "postcode": 500}
+AREA_RADII_M = {**SETTLEMENT_RADII_M, POSTCODE: 500, POSTCODE_DISTRICT: 3_000}
 
 PROMINENCE_BONUS = 0.15
 # Multiplies ln(1 + kilometres from the crew).
@@ -44,8 +52,7 @@ class Match(NamedTuple):
 def get_prominence(place: Candidate) -> float:
     if place.category in MINOR_CATEGORIES:
         return -PROMINENCE_BONUS
-    is_prominent = place.category in PROMINENT_CATEGORIES and place.category != "postcode"
-    return PROMINENCE_BONUS if is_prominent else 0
+    return PROMINENCE_BONUS if place.category in PROMINENT_CATEGORIES else 0
 
 
 def get_number_bonus(number: str, house: Candidate) -> float | None:
@@ -96,7 +103,7 @@ class Ranker:
     ) -> int | None:
         """Return the index of the number next to a street's name; any number suits a postcode."""
         indexes = [index for index in self.query.number_indexes if index not in name.word_indexes]
-        if not indexes or place.category not in ("street", "postcode"):
+        if not indexes or place.category not in (STREET, POSTCODE):
             return None
         start = min(name.word_indexes)
         before = [index for index in reversed(indexes) if index < start]
@@ -110,9 +117,16 @@ class Ranker:
                 return index
         return None
 
+    def identifies_place(self, name: NameMatch, place: Candidate) -> bool:
+        """Half a postcode does not, nor do only the generic words or the numbers of a name."""
+        if name.completeness == 1:
+            return True
+        words = (self.query.words[index] for index in name.word_indexes)
+        return place.category != POSTCODE and any(map(is_specific_word, words))
+
     def score_place(self, place: Candidate) -> Match | None:
         name = self.match_best_name(place)
-        if not name.word_indexes:
+        if not self.identifies_place(name, place):
             return None
         context_indexes = match_context(self.query, place.context, name.word_indexes)
         area_indexes = self.match_nearby_areas(place) - name.word_indexes - context_indexes
@@ -125,7 +139,7 @@ class Ranker:
             - self.get_distance_cost(place)
         )
         number_index = self.find_number_index(place, name, word_indexes)
-        if place.category == "street" and number_index == min(name.word_indexes) - 1:
+        if place.category == STREET and number_index == min(name.word_indexes) - 1:
             score += ADDRESS_FORM_BONUS * name.completeness**2
         return Match(score, place, word_indexes, number_index)
 

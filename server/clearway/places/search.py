@@ -70,23 +70,31 @@ def explains_query(match: Match, query: Query) -> bool:
     return len(match.word_indexes.union(query.number_indexes)) == len(query.words)
 
 
+def get_settled_indexes(matches: list[Match]) -> frozenset[int]:
+    """Return the indexes of the words that need no second reading, since they found a house."""
+    return matches[0].word_indexes if matches and matches[0].place.number_keys else frozenset()
+
+
 def find_matches(index: PlaceIndex, typed_words: list[str], bias: Located | None) -> list[Match]:
     """Search for the words as typed. If that leaves some unexplained, widen the search.
 
     The wider search corrects spellings and also looks around the settlements and postcodes that
     the query names, since the High Street of a distant town is not among those nearest the crew.
     """
-    query = Query(typed_words)
+    query = Query(typed_words, corrections={})
     places = index.find_named_places(query.phrases, query.prefixes, bias)
     ranker = Ranker(query, places, bias)
     matches = rank_places(index, ranker, places)
     if matches and explains_query(matches[0], query):
         return matches
 
-    corrected = Query(typed_words, find_corrections(index, typed_words))
+    settled_indexes = get_settled_indexes(matches)
+    open_words = [word for i, word in enumerate(typed_words) if i not in settled_indexes]
+    corrected = Query(typed_words, find_corrections(index, open_words))
     places += index.find_named_places(corrected.phrases.keys() - query.phrases.keys(), [], bias)
     for area in sort_matches(map(ranker.score_place, ranker.areas))[:MAX_AREA_COUNT]:
-        places += index.find_named_places(corrected.phrases, corrected.prefixes, area.place)
+        if not area.word_indexes <= settled_indexes:
+            places += index.find_named_places(corrected.phrases, corrected.prefixes, area.place)
     return rank_places(index, Ranker(corrected, places, bias), places)
 
 

@@ -3,7 +3,11 @@
 from string import ascii_lowercase
 
 from clearway.places.index import PlaceIndex
+from clearway.places.query import Corrections
 from clearway.places.text import TEXT_RULES, get_canonical_word, is_generic_word
+
+SINGLE_EDIT_COST = 0.45
+SIMILAR_WORD_COST = 0.7
 
 MAX_CORRECTED_WORD_COUNT = 8
 CORRECTABLE_WORD_LENGTHS = range(2, 25)
@@ -34,7 +38,7 @@ def is_correctable(word: str) -> bool:
     )
 
 
-def find_corrections(index: PlaceIndex, typed_words: list[str]) -> dict[str, list[str]]:
+def find_corrections(index: PlaceIndex, typed_words: list[str]) -> Corrections:
     """Return the canonical words that each of `typed_words` may be a misspelling of.
 
     Single edits catch slips of the finger. Trigrams catch a name spelt by ear ("glouster").
@@ -46,8 +50,12 @@ def find_corrections(index: PlaceIndex, typed_words: list[str]) -> dict[str, lis
 
     corrections = {}
     for word, edits in edits_by_word.items():
-        spellings = sorted(edits & known_words)
-        if not spellings and len(word) >= MIN_TRIGRAM_WORD_LENGTH:
-            spellings = index.find_similar_words(word)
-        corrections[word] = [get_canonical_word(other) for other in spellings if other != word]
+        costs = dict.fromkeys(sorted(edits & known_words), SINGLE_EDIT_COST)
+        if word not in known_words and len(word) >= MIN_TRIGRAM_WORD_LENGTH:
+            costs = dict.fromkeys(index.find_similar_words(word), SIMILAR_WORD_COST) | costs
+        corrections[word] = {
+            get_canonical_word(spelling): cost
+            for spelling, cost in costs.items()
+            if spelling != word
+        }
     return corrections
