@@ -3,6 +3,7 @@ import { App } from '../../src/App';
 import { loadFonts } from './fonts';
 import './preview.css';
 import { PreviewServices } from './PreviewServices';
+import { startPreviewSimulator } from './previewSimulator';
 import { Workbench } from './Workbench';
 
 const MIN_WORKBENCH_WIDTH_PX = 760;
@@ -11,6 +12,7 @@ function startPreview(): void {
   const isAppView = new URLSearchParams(location.search).get('view') === 'app';
   if (isAppView || window.innerWidth < MIN_WORKBENCH_WIDTH_PX) {
     window.previewServices = new PreviewServices();
+    window.simulator = startPreviewSimulator(window.previewServices);
     registerRootComponent(() => <App services={window.previewServices} />);
   } else {
     registerRootComponent(Workbench);
