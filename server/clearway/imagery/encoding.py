@@ -52,8 +52,8 @@ def decode_photo(content: bytes) -> tuple[Image.Image, CaptureDetails]:
         raise RejectedPhotoError(
             "It is not a JPEG, PNG or WebP picture. Export HEIC and RAW photos as JPEG."
         ) from error
-    # Pillow's PNG and EXIF parsers report malformed data as SyntaxError or ValueError.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow's PNG and EXIF parsers do not raise OSError for all malformed data.
+    except (OSError, KeyError, SyntaxError, ValueError) as error:
         raise RejectedPhotoError("It is damaged or incomplete. Copy it again.") from error
 
 

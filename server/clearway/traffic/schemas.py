@@ -18,14 +18,17 @@ class TrafficRequest(ApiModel):
 
 
 class TrafficStretch(ApiModel):
-    """One directed edge of the road graph."""
+    """The affected part of one directed edge of the road graph."""
 
     edge_index: int
     """Valid only in a graph or pack of the response's `dataVersion`."""
+    start_dm: int
+    """Decimetres from the start of the edge."""
+    end_dm: int
     polyline: str
-    """The whole edge in the direction of travel, encoded at precision 6."""
+    """In the direction of travel, encoded at precision 6."""
     delay_ds: int
-    """The time that congestion adds to the edge, in tenths of a second, or -1 if it is closed."""
+    """The time that congestion adds, in tenths of a second, or -1 for a closure."""
 
 
 class TrafficCondition(ApiModel):

@@ -53,7 +53,10 @@ class Canvas:
         self._image = Image.new("RGB", project_point(VIEW.right, VIEW.bottom))
         self._draw = ImageDraw.Draw(self._image, "RGBA")
 
-    def fill_box(self, box: Box, colour: str, radius_m: float = 0) -> None:
+    def fill_box(self, box: Box, colour: str) -> None:
+        self._draw.rectangle(project_box(box), colour)
+
+    def fill_rounded_box(self, box: Box, colour: str, radius_m: float) -> None:
         self._draw.rounded_rectangle(project_box(box), round(radius_m * PIXELS_PER_METRE), colour)
 
     def fill_ellipse(self, box: Box, colour: str) -> None:

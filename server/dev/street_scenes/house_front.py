@@ -43,7 +43,7 @@ def draw_masonry(canvas: Canvas, box: Box, unit_m: tuple[float, float], generato
 def draw_roof(canvas: Canvas, wall: Box, generator: Random) -> None:
     chimney = create_box(wall.left + 0.8, RIDGE_HEIGHT_M, 1, 0.65)
     for x in (chimney.left + 0.25, chimney.right - 0.25):
-        canvas.fill_box(create_box(x, chimney.top, 0.22, 0.45), "#C9774D", 0.03)
+        canvas.fill_rounded_box(create_box(x, chimney.top, 0.22, 0.45), "#C9774D", 0.03)
     canvas.fill_box(chimney, BRICK_COLOURS[0])
     draw_masonry(canvas, chimney, (0.34, 0.13), generator)
     canvas.fill_box(chimney._replace(bottom=chimney.top).expand(0.06), STONE_COLOUR)
@@ -86,7 +86,7 @@ def draw_door(canvas: Canvas, centre_x: float, colour: str) -> None:
         canvas.fill_gradient(create_box(x, 1.35, 0.3, 0.75), "#C4DCEB", "#5F819E")
         canvas.fill_box(create_box(x, 0.35, 0.3, 0.6), SHADOW_COLOUR)
         canvas.fill_box(create_box(x, 0.39, 0.22, 0.52), colour)
-    canvas.fill_box(create_box(centre_x, 1.09, 0.32, 0.09), "#E7C873", 0.02)
+    canvas.fill_rounded_box(create_box(centre_x, 1.09, 0.32, 0.09), "#E7C873", 0.02)
     canvas.fill_ellipse(create_box(centre_x + 0.42, 1.1, 0.09, 0.09), "#E7C873")
     canvas.fill_box(create_box(centre_x, 0, 1.7, 0.15), STONE_COLOUR)
 
@@ -94,8 +94,8 @@ def draw_door(canvas: Canvas, centre_x: float, colour: str) -> None:
 def draw_plate(canvas: Canvas, text: str, centre_x: float, bottom: float) -> None:
     size_m = 0.62 if text.isdigit() else 0.36
     plate = create_box(centre_x, bottom, measure_text_m(text, size_m) + 0.4, size_m + 0.08)
-    canvas.fill_box(plate.expand(0.05), TRIM_COLOUR, 0.14)
-    canvas.fill_box(plate, "#16305C", 0.1)
+    canvas.fill_rounded_box(plate.expand(0.05), TRIM_COLOUR, 0.14)
+    canvas.fill_rounded_box(plate, "#16305C", 0.1)
     canvas.draw_text(text, plate._replace(top=plate.top + 0.06), size_m, TRIM_COLOUR)
 
 

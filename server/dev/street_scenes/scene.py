@@ -18,13 +18,13 @@ def draw_background(canvas: Canvas, generator: Random) -> None:
     canvas.fill_gradient(VIEW._replace(bottom=0), *generator.choice(SKY_GRADIENTS))
     for cloud_x in (generator.uniform(-7, -2), generator.uniform(1, 7)):
         bottom = generator.uniform(7.9, 8.4)
-        canvas.fill_box(create_box(cloud_x, bottom, 2.8, 0.44), "#F6FAFD", 0.21)
+        canvas.fill_rounded_box(create_box(cloud_x, bottom, 2.8, 0.44), "#F6FAFD", 0.21)
         canvas.fill_ellipse(create_box(cloud_x - 0.35, bottom, 1.2, 0.95), "#F6FAFD")
         canvas.fill_ellipse(create_box(cloud_x + 0.45, bottom, 1, 0.7), "#F6FAFD")
     for layer_index, colour in enumerate(FOLIAGE_COLOURS):
         for x in np.arange(VIEW.left, VIEW.right + 1, 0.7).tolist():
             height_m = generator.uniform(4, 6) - 1.3 * layer_index
-            canvas.fill_box(create_box(x, -1, 1.8, height_m + 1), colour, 0.88)
+            canvas.fill_rounded_box(create_box(x, -1, 1.8, height_m + 1), colour, 0.88)
     fence = VIEW._replace(bottom=0, top=1.7)
     canvas.fill_box(fence, "#A17E5A")
     draw_masonry(canvas, fence, (0.16, 1.7), generator)
@@ -42,7 +42,7 @@ def draw_street(canvas: Canvas, generator: Random) -> None:
 
 def draw_lamp_post(canvas: Canvas, x: float) -> None:
     canvas.fill_ellipse(create_box(x + 0.15, -1.02, 0.7, 0.14), SHADOW_COLOUR)
-    canvas.fill_box(create_box(x, -0.95, 0.2, 1.1), IRON_COLOUR, 0.05)
+    canvas.fill_rounded_box(create_box(x, -0.95, 0.2, 1.1), IRON_COLOUR, 0.05)
     canvas.fill_box(create_box(x, 0, 0.09, 3.7), IRON_COLOUR)
     lantern = [(x - 0.15, 3.65), (x - 0.3, 4.25), (x, 4.5), (x + 0.3, 4.25), (x + 0.15, 3.65)]
     canvas.fill_polygon(lantern, IRON_COLOUR)
@@ -53,7 +53,7 @@ def draw_lamp_post(canvas: Canvas, x: float) -> None:
 def draw_sample_mark(canvas: Canvas) -> None:
     """Centred, so that a square thumbnail keeps it."""
     label = Box(-2.1, -2.2, 2.1, -1.45)
-    canvas.fill_box(label, "#0B1224", 0.36)
+    canvas.fill_rounded_box(label, "#0B1224", 0.36)
     canvas.draw_text("Sample illustration", label._replace(top=label.top + 0.05), 0.42, "#FFFFFF")
 
 
