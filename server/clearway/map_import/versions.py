@@ -28,10 +28,11 @@ def get_active_map_version(session: Session) -> MapVersion:
     return map_version
 
 
-def get_maps_directory(settings: StorageSettings) -> Path:
-    return settings.data_directory / "maps"
-
-
 def get_map_directory(settings: StorageSettings, map_version: MapVersion) -> Path:
     """Return the directory that holds the routing graph of `map_version`."""
-    return get_maps_directory(settings) / map_version.data_version
+    return settings.data_directory / "maps" / map_version.data_version
+
+
+def get_osm_path(settings: StorageSettings, map_version: MapVersion) -> Path:
+    """Return the normalised copy of the file from which `map_version` was imported."""
+    return get_map_directory(settings, map_version) / "map.osm.pbf"

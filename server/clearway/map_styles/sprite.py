@@ -1,6 +1,5 @@
 """The styles' icons, drawn into a sprite sheet at the pixel ratio that a map asks for."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 from io import BytesIO
@@ -39,7 +38,8 @@ ICONS = {
     "police": Icon(
         (22, 22),
         "#2F62D6",
-        symbol_points="11,4 16.5,6.2 16.5,11 15.5,14 13.6,16.4 11,18 8.4,16.4 6.5,14 5.5,11 5.5,6.2",
+        symbol_points="11,4 16.5,6.2 16.5,11 15.5,14 13.6,16.4 11,18 8.4,16.4 6.5,14 "
+        "5.5,11 5.5,6.2",
     ),
     "fire-station": Icon(
         (22, 22),

@@ -1,13 +1,13 @@
 """Small OpenStreetMap files for tests.
 
-    osm_map = OsmMap({"a": (0, 0), "b": (100, 0), "c": (100, 100, {"barrier": "bollard"})})
-    osm_map.add_way("a b", {"highway": "residential", "name": "Front Street"})
-    osm_map.add_way("b c", {"highway": "residential"})
-    osm_map.add_relation(
-        [("from", "a b"), ("via", "b"), ("to", "b c")],
-        {"type": "restriction", "restriction": "no_left_turn"},
-    )
-    map_version = import_osm(osm_map)
+osm_map = OsmMap({"a": (0, 0), "b": (100, 0), "c": (100, 100, {"barrier": "bollard"})})
+osm_map.add_way("a b", {"highway": "residential", "name": "Front Street"})
+osm_map.add_way("b c", {"highway": "residential"})
+osm_map.add_relation(
+    [("from", "a b"), ("via", "b"), ("to", "b c")],
+    {"type": "restriction", "restriction": "no_left_turn"},
+)
+map_version = import_osm(osm_map)
 """
 
 import pytest
