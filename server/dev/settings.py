@@ -14,7 +14,7 @@ SIGN_INS_PER_HOUR = 100_000
 
 class DevSettings(StorageSettings):
     api_port: int = 8000
-    preview_url: str = "http://localhost:8081"
+    preview_port: int = 8081
     osm_extract_path: Path | None = None
     # npm sets INIT_CWD to the directory in which it was run.
     init_cwd: Path = Path()
@@ -44,7 +44,10 @@ def create_api_settings(dev_settings: DevSettings) -> Settings:
         smtp_host=LOOPBACK_ADDRESS,
         smtp_port=dev_settings.smtp_port,
         smtp_security="none",
-        sso_redirect_uris=["uk.clearway.app://sso", f"{dev_settings.preview_url}/sso"],
+        sso_redirect_uris=[
+            "uk.clearway.app://sso",
+            f"http://localhost:{dev_settings.preview_port}/sso.html",
+        ],
         sign_in_codes_per_address_per_hour=SIGN_INS_PER_HOUR,
         sign_in_requests_per_client_per_hour=SIGN_INS_PER_HOUR,
     )

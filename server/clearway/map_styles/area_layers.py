@@ -67,7 +67,7 @@ def create_building_layers(palette: Palette) -> list[Layer]:
             filter=is_above_ground,
             paint={
                 "fill-color": palette.building,
-                "fill-opacity": interpolate_zoom({13: 0.4, 14: 1}),
+                "fill-opacity": interpolate_zoom({13: 0.5, 14: 0.8, 15: 1}),
             },
         ),
         create_layer(

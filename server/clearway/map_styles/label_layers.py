@@ -101,7 +101,7 @@ class LabelLayerFactory:
                 "text-field": ["get", "house_num"],
                 "text-font": self.fonts.semibold,
                 "text-size": interpolate_zoom({17: 10.5, 18: 13, 20: 18}),
-                "text-padding": 3,
+                "text-padding": 2,
             },
             paint={"text-color": self.palette.secondary_label},
         )
@@ -150,16 +150,17 @@ class LabelLayerFactory:
         )
 
     def _create_road_numbers(self) -> Layer:
-        """Draw road numbers in the colours of UK direction signs."""
+        """Draw motorway and trunk road numbers in the colours of their direction signs."""
         shield = match_field(
             "class", {("motorway",): "shield-motorway", ("trunk",): "shield-trunk"}, "shield-local"
         )
-        color = match_field("class", {("motorway",): "#FFFFFF", ("trunk",): "#FFE14D"}, "#161C2E")
+        color = match_field("class", {("trunk",): "#FFE14D"}, "#FFFFFF")
         return create_layer(
             "road-number",
             "symbol",
             "road",
             minzoom=9,
+            maxzoom=16,
             filter=[
                 "all",
                 ["has", "ref"],

@@ -29,7 +29,7 @@ ICONS = {
     ),
     "shield-motorway": Icon((38, 19), "#0B63B6"),
     "shield-trunk": Icon((38, 19), "#00703C", border_color="#58A77F"),
-    "shield-local": Icon((38, 19), "#E9EDF6", border_color="#6B7694"),
+    "shield-local": Icon((38, 19), "#3A466C", border_color="#8E9AC0"),
     "hospital": Icon(
         (22, 22),
         "#D93A32",

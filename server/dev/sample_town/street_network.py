@@ -13,7 +13,7 @@ from dev.sample_town.plan import Roundabout, StreetPlan, TownPlan
 
 SNAP_DISTANCE_M = 25
 JUNCTION_MERGE_DISTANCE_M = 12
-ROUNDABOUT_VERTEX_COUNT = 24
+ROUNDABOUT_VERTEX_COUNT = 48
 
 
 @dataclass(frozen=True)

@@ -23,10 +23,12 @@ FARMYARD_RADIUS_M = 70
 POSTCODE_LETTERS = "ABDEFGHJLNPQRSTUWXYZ"
 HOUSE_NUMBERS_PER_POSTCODE = 40
 
-COUNTRYSIDE_HALF_SIZE_M = (3000, 2400)
-FIELD_SIZE_M = 300
+COUNTRYSIDE_HALF_SIZE_M = (3200, 2600)
+FIELD_SIZE_M = 260
+FIELD_JITTER_M = 130
+MIN_FIELD_AREA_M2 = 8000
 HEDGE_WIDTH_M = 10
-FIELD_CORNER_RADIUS_M = 20
+FIELD_CORNER_RADIUS_M = 12
 WOOD_SHARE = 0.13
 
 
@@ -117,7 +119,7 @@ def generate_fields(plan: TownPlan, corridors: BaseGeometry) -> Iterator[Field]:
     generator = random.Random(plan.name)
     half_width_m, half_height_m = COUNTRYSIDE_HALF_SIZE_M
     seeds = [
-        (x + generator.random() * FIELD_SIZE_M, y + generator.random() * FIELD_SIZE_M)
+        (x + generator.random() * FIELD_JITTER_M, y + generator.random() * FIELD_JITTER_M)
         for x in range(-half_width_m, half_width_m, FIELD_SIZE_M)
         for y in range(-half_height_m, half_height_m, FIELD_SIZE_M)
     ]
@@ -130,5 +132,5 @@ def generate_fields(plan: TownPlan, corridors: BaseGeometry) -> Iterator[Field]:
         land_use = "forest" if generator.random() < WOOD_SHARE else "farmland"
         core = (cell - used_land).buffer(-FIELD_CORNER_RADIUS_M - HEDGE_WIDTH_M / 2)
         for part in shapely.get_parts(core.buffer(FIELD_CORNER_RADIUS_M).simplify(1)):
-            if not part.is_empty:
+            if part.area >= MIN_FIELD_AREA_M2:
                 yield Field(part, land_use)

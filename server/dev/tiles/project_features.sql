@@ -12,9 +12,9 @@ SELECT
     END,
     jsonb_strip_nulls(properties),
     CASE
-        WHEN layer IN ('housenum_label', 'poi_label', 'place_label')
-            THEN ST_PointOnSurface(projected)
-        ELSE projected
+        WHEN layer NOT IN ('housenum_label', 'poi_label', 'place_label') THEN projected
+        WHEN ST_Intersects(projected, ST_Centroid(projected)) THEN ST_Centroid(projected)
+        ELSE ST_PointOnSurface(projected)
     END
 FROM unprojected_features, ST_Transform(ST_SetSRID(geometry, 4326), 3857) AS projected;
 

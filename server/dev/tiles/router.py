@@ -20,9 +20,9 @@ CACHED_TILE_COUNT = 4096
 TILE_MEDIA_TYPE = "application/vnd.mapbox-vector-tile"
 SELECT_TILE = text(read_sql("select_tile.sql"))
 
-# As in Streets v8, the lower zooms hold only large buildings. 1e-7 is about 770 square metres.
+# As in Streets v8, the lowest zoom holds only large buildings: here about 300 square metres.
 BUILDING_MIN_ZOOM = 13
-BUILDING_MIN_AREAS_DEG2 = {13: 2e-7, 14: 4e-8}
+LARGE_BUILDING_AREA_DEG2 = 4e-8
 
 
 async def get_dev_tile_provider(settings: AppSettings) -> TileProvider:
@@ -57,7 +57,7 @@ def create_tile_router(settings: Settings, engine: Engine) -> APIRouter:
             "x": x,
             "y": y,
             "building_min_zoom": BUILDING_MIN_ZOOM,
-            "building_min_area_deg2": BUILDING_MIN_AREAS_DEG2.get(zoom, 0),
+            "building_min_area_deg2": LARGE_BUILDING_AREA_DEG2 if zoom == BUILDING_MIN_ZOOM else 0,
         }
         with engine.begin() as connection:
             # PostGIS's high cost estimates trigger JIT compilation, which outlasts the query.
