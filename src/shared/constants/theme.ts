@@ -75,3 +75,35 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** What the app draws over each of the server's map styles. `land` is that style's background. */
+export const mapPalettes = {
+  day: {
+    land: '#EEF1F5',
+    routeCasing: '#06467E',
+    drivenRoute: '#AEB7CC',
+    alternativeRoute: '#8894B4',
+    alternativeCasing: '#FFFFFF',
+    walk: '#06467E',
+  },
+  night: {
+    land: '#0E1730',
+    routeCasing: '#06244A',
+    drivenRoute: '#27587F',
+    alternativeRoute: '#AAB4D4',
+    alternativeCasing: '#0B1224',
+    walk: '#FFFFFF',
+  },
+} as const;
+
+export type MapTheme = keyof typeof mapPalettes;
+
+/** The colours of UK road signs. */
+export const signColors = {
+  white: '#FFFFFF',
+  black: '#111111',
+  red: '#E00000',
+  yellow: '#FFE14D',
+  motorwayBlue: '#0B63B6',
+  primaryGreen: '#00703C',
+} as const;

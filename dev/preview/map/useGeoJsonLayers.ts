@@ -1,0 +1,56 @@
+import type { GeoJSON } from 'geojson';
+import type { FillLayerSpecification, GeoJSONSource, LineLayerSpecification } from 'maplibre-gl';
+import { useEffect, useEffectEvent } from 'react';
+import { useMapContext } from './mapContext';
+
+export type GeoJsonLayer = FillLayerSpecification | LineLayerSpecification;
+
+interface GeoJsonLayersOptions {
+  sourceId: string;
+  data: GeoJSON;
+  layers: GeoJsonLayer[];
+  belowLayerId: string;
+}
+
+/** Keeps a source and its layers on the map, through updates and changes of style. */
+export function useGeoJsonLayers({
+  sourceId,
+  data,
+  layers,
+  belowLayerId,
+}: GeoJsonLayersOptions): void {
+  const { map, loadedStyle } = useMapContext();
+
+  const addLayers = useEffectEvent(() => {
+    map.addSource(sourceId, { type: 'geojson', data, lineMetrics: true });
+    layers.forEach(layer => map.addLayer(layer, belowLayerId));
+    return layers;
+  });
+
+  useEffect(() => {
+    if (map.style !== loadedStyle) {
+      return;
+    }
+    const addedLayers = addLayers();
+    return () => {
+      if (map.style === loadedStyle) {
+        addedLayers.forEach(layer => map.removeLayer(layer.id));
+        map.removeSource(sourceId);
+      }
+    };
+  }, [map, loadedStyle, sourceId]);
+
+  useEffect(() => {
+    if (map.style === loadedStyle) {
+      map.getSource<GeoJSONSource>(sourceId)?.setData(data);
+    }
+  }, [map, loadedStyle, sourceId, data]);
+
+  useEffect(() => {
+    if (map.style === loadedStyle) {
+      for (const { id, paint = {} } of layers) {
+        Object.entries(paint).forEach(([name, value]) => map.setPaintProperty(id, name, value));
+      }
+    }
+  }, [map, loadedStyle, layers]);
+}

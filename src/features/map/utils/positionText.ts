@@ -1,0 +1,44 @@
+import { t } from '../../../i18n';
+import { normaliseHeadingDeg } from '../../../shared/utils/geo';
+import type { CurrentRoad } from '../../../store/positionStore';
+
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+const COMPASS_SECTOR_DEG = 360 / COMPASS_POINTS.length;
+
+function getCompassPoint(headingDeg: number): (typeof COMPASS_POINTS)[number] {
+  // The sector beyond the last one, from 337.5°, is north again.
+  return COMPASS_POINTS[Math.round(normaliseHeadingDeg(headingDeg) / COMPASS_SECTOR_DEG)] ?? 'N';
+}
+
+/** Returns e.g. "N". */
+export function formatCompassPoint(headingDeg: number): string {
+  return t(`map.compassPoints.${getCompassPoint(headingDeg)}`);
+}
+
+/** Returns e.g. "Northbound". */
+export function formatDirection(headingDeg: number): string {
+  return t(`map.directions.${getCompassPoint(headingDeg)}`);
+}
+
+/** Returns e.g. "012°". */
+export function formatDegrees(headingDeg: number): string {
+  return `${String(normaliseHeadingDeg(Math.round(headingDeg))).padStart(3, '0')}°`;
+}
+
+/** Returns e.g. "Northbound, 012°". */
+export function formatHeading(headingDeg: number | null): string {
+  return headingDeg === null
+    ? t('map.headingUnknown')
+    : t('map.heading', {
+        direction: formatDirection(headingDeg),
+        degrees: formatDegrees(headingDeg),
+      });
+}
+
+/** Returns the road's name, or its number where it has no name, or "Unnamed road". */
+export function formatRoadName({
+  name,
+  roadNumber,
+}: Pick<CurrentRoad, 'name' | 'roadNumber'>): string {
+  return name || roadNumber || t('map.unnamedRoad');
+}
