@@ -1,14 +1,13 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, SmallInteger, func
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, SmallInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
 from clearway.database import Base, create_enum_type
 from clearway.organisations.models import Organisation
+from clearway.routing.segment_speeds import SegmentSpeed
 from clearway.traffic.schemas import TrafficKind
-
-CLOSED_SPEED_KPH = 0
 
 
 class TrafficEntry(Base):
@@ -27,10 +26,20 @@ class TrafficEntry(Base):
     )
     kind: Mapped[TrafficKind] = mapped_column(create_enum_type(TrafficKind))
     road_name: Mapped[str | None]
-    direction: Mapped[str | None]
+    # For the console's list, e.g. "240 m, northbound".
+    extent_label: Mapped[str | None]
     note: Mapped[str | None]
     from_node_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), deferred_group="segments")
     to_node_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), deferred_group="segments")
     speeds_kph: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), deferred_group="segments")
-    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     ends_at: Mapped[datetime]
+
+    @property
+    def segment_speeds(self) -> list[SegmentSpeed]:
+        return list(map(SegmentSpeed, self.from_node_ids, self.to_node_ids, self.speeds_kph))
+
+    @segment_speeds.setter
+    def segment_speeds(self, segments: list[SegmentSpeed]) -> None:
+        self.from_node_ids = [segment.from_node_id for segment in segments]
+        self.to_node_ids = [segment.to_node_id for segment in segments]
+        self.speeds_kph = [segment.speed_kph for segment in segments]

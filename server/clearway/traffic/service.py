@@ -1,4 +1,4 @@
-"""Queries for the traffic entries that currently apply to an organisation's members."""
+"""The traffic entries that currently apply to an organisation's members."""
 
 from uuid import UUID
 
@@ -35,13 +35,9 @@ def list_current_entries(session: Session, organisation_id: UUID | None) -> list
     return list(session.scalars(query.order_by(TrafficEntry.ends_at, TrafficEntry.id)))
 
 
-def get_segment_speeds(entry: TrafficEntry) -> list[SegmentSpeed]:
-    return list(map(SegmentSpeed, entry.from_node_ids, entry.to_node_ids, entry.speeds_kph))
-
-
 def list_segment_speeds(session: Session, organisation_id: UUID | None) -> list[SegmentSpeed]:
     return [
         segment_speed
         for entry in list_current_entries(session, organisation_id)
-        for segment_speed in get_segment_speeds(entry)
+        for segment_speed in entry.segment_speeds
     ]

@@ -23,14 +23,11 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("road_name", sa.Text),
-        sa.Column("direction", sa.Text),
+        sa.Column("extent_label", sa.Text),
         sa.Column("note", sa.Text),
         sa.Column("from_node_ids", sa.ARRAY(sa.BigInteger), nullable=False),
         sa.Column("to_node_ids", sa.ARRAY(sa.BigInteger), nullable=False),
         sa.Column("speeds_kph", sa.ARRAY(sa.SmallInteger), nullable=False),
-        sa.Column(
-            "created_at", sa.DateTime(timezone=True), server_default=sa.func.now(), nullable=False
-        ),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
     )
 
