@@ -2,38 +2,43 @@
 
 from fastapi import FastAPI
 from sqlalchemy.orm import sessionmaker
+from starlette.middleware.sessions import SessionMiddleware
 
 from clearway.api import api_router
+from clearway.console.rendering import mount_static_files
 from clearway.console.router import router as console_router
 from clearway.database import create_database_engine
 from clearway.entitlements.purchase_verifier import PurchaseVerifier
-from clearway.error_handlers import add_error_handlers
-from clearway.imagery.console import router as imagery_console_router
+from clearway.error_handlers import BodyLimitMiddleware, add_error_handlers
 from clearway.mail import MailSender
 from clearway.settings import Settings
-from clearway.sharing.console import router as sharing_console_router
-from clearway.traffic.console import router as traffic_console_router
 
 MAX_BODY_BYTES = 256 * 1024
+BROWSER_STATE_MAX_AGE_S = 30 * 60
 
 
 def create_app(
     settings: Settings, mail_sender: MailSender, purchase_verifier: PurchaseVerifier
 ) -> FastAPI:
-    app = FastAPI(openapi_url=None, max_body_size=MAX_BODY_BYTES)
+    app = FastAPI(openapi_url=None)
     app.state.settings = settings
     app.state.mail_sender = mail_sender
     app.state.purchase_verifier = purchase_verifier
     app.state.engine = create_database_engine(settings.database_url)
     app.state.session_factory = sessionmaker(app.state.engine, expire_on_commit=False)
 
+    # This cookie holds a sign-in's OpenID Connect state and the console's notices, not a session.
+    app.add_middleware(
+        SessionMiddleware,
+        secret_key=settings.secret_key.get_secret_value(),
+        session_cookie="clearway_state",
+        max_age=BROWSER_STATE_MAX_AGE_S,
+        https_only=settings.uses_https,
+    )
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_BODY_BYTES)
     add_error_handlers(app)
+
     app.include_router(api_router)
-    for router in (
-        console_router,
-        traffic_console_router,
-        imagery_console_router,
-        sharing_console_router,
-    ):
-        app.include_router(router, prefix="/console", include_in_schema=False)
+    app.include_router(console_router)
+    mount_static_files(app)
     return app

@@ -21,6 +21,7 @@ from clearway.errors import ClearwayError
 DELIMITERS = ",;\t|"
 MAX_HEADER_LINE_NUMBER = 20
 MAX_QUOTED_CELL_LENGTH = 60
+MAX_LISTED_ERROR_COUNT = 10
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 
 RowT = TypeVar("RowT", bound=BaseModel)
@@ -182,6 +183,23 @@ def read_csv(
     for line_number, cells in split_records(text, header.delimiter):
         if line_number > header.line_number and any(cells) and cells != header.cells:
             yield parse_row(row_type, header, line_number, cells)
+
+
+def read_all_rows(
+    content: bytes, row_type: type[RowT], aliases: HeaderAliases | None = None
+) -> list[CsvRow[RowT]]:
+    """Return every row as `read_csv` does, or raise InvalidCsvError if any row is invalid."""
+    results = list(read_csv(content, row_type, aliases))
+    errors = [result for result in results if isinstance(result, CsvRowError)]
+    if errors:
+        lines = [
+            f"Line {error.line_number}: {error.message}"
+            for error in errors[:MAX_LISTED_ERROR_COUNT]
+        ]
+        if len(errors) > len(lines):
+            lines.append(f"(and {len(errors) - len(lines)} more)")
+        raise InvalidCsvError("\n".join(["Nothing was imported.", *lines]))
+    return [result for result in results if isinstance(result, CsvRow)]
 
 
 def escape_formula(cell: object) -> object:

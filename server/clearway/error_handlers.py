@@ -1,49 +1,99 @@
-"""Conversion of exceptions to the API's error body."""
+"""Conversion of exceptions to the API's error body, or to a page where a browser is the client."""
 
 import logging
+from collections.abc import Mapping
 from http import HTTPStatus
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from clearway.console.error_pages import render_error_page
+from clearway.database import DATABASE_UNAVAILABLE_ERRORS
 from clearway.errors import (
     ClearwayError,
+    ContentTooLargeError,
     DatabaseUnavailableError,
+    InternalError,
     InvalidRequestError,
     format_validation_errors,
 )
 from clearway.schemas import ErrorDetail, ErrorResponse
 
+BROWSER_PATH_PREFIXES = ("/console", "/auth/sso/callback")
+
 logger = logging.getLogger(__name__)
 
 
-def create_error_response(error: ClearwayError) -> JSONResponse:
-    return JSONResponse(error.to_response().model_dump(), error.status_code, error.headers)
+def create_response(
+    request: Request,
+    status_code: HTTPStatus,
+    detail: ErrorDetail,
+    headers: Mapping[str, str] | None,
+) -> Response:
+    if not request.scope["path"].startswith(BROWSER_PATH_PREFIXES):
+        return JSONResponse(ErrorResponse(error=detail).model_dump(), status_code, headers)
+    page = render_error_page(request, status_code, detail)
+    page.headers.update(headers or {})
+    return page
+
+
+def create_error_response(request: Request, error: ClearwayError) -> Response:
+    return create_response(request, error.status_code, error.to_response().error, error.headers)
+
+
+class BodyLimitMiddleware:
+    """Starlette's body limit, which answers in plain text, with our error body instead.
+
+    A route can raise the limit with its own `max_body_size`.
+    """
+
+    def __init__(self, app: ASGIApp, max_body_size: int) -> None:
+        self._app = RequestBodyLimitMiddleware(app, max_body_size)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        is_replaced = False
+
+        async def send_or_replace(message: Message) -> None:
+            nonlocal is_replaced
+            if message.get("status") == ContentTooLargeError.status_code:
+                is_replaced = True
+                limit = scope[MAX_BODY_SIZE_SCOPE_KEY]
+                error = ContentTooLargeError(f"The request body is limited to {limit} bytes")
+                await create_error_response(Request(scope), error)(scope, receive, send)
+            elif not is_replaced:
+                await send(message)
+
+        await self._app(scope, receive, send_or_replace)
 
 
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ClearwayError)
-    async def handle_clearway_error(_: Request, error: ClearwayError) -> JSONResponse:
-        return create_error_response(error)
+    async def handle_clearway_error(request: Request, error: ClearwayError) -> Response:
+        return create_error_response(request, error)
 
     @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        return create_error_response(InvalidRequestError(format_validation_errors(error.errors())))
-
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-        logger.error("Database unavailable: %s", error)
-        return create_error_response(
-            DatabaseUnavailableError("PostgreSQL is unreachable or overloaded; retry the request")
-        )
+    async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+        message = format_validation_errors(error.errors())
+        return create_error_response(request, InvalidRequestError(message))
 
     @app.exception_handler(HTTPException)
-    async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
-        detail = ErrorDetail(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
-        body = ErrorResponse(error=detail).model_dump()
-        return JSONResponse(body, error.status_code, error.headers)
+    async def handle_http_exception(request: Request, error: HTTPException) -> Response:
+        status_code = HTTPStatus(error.status_code)
+        detail = ErrorDetail(code=status_code.name.lower(), message=error.detail)
+        return create_response(request, status_code, detail, error.headers)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, _: Exception) -> Response:
+        return create_error_response(request, InternalError("The server's log has the traceback"))
+
+    async def handle_database_error(request: Request, error: Exception) -> Response:
+        logger.error("Database unavailable: %s", error)
+        message = "PostgreSQL is unreachable or overloaded; retry the request"
+        return create_error_response(request, DatabaseUnavailableError(message))
+
+    for error_type in DATABASE_UNAVAILABLE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)

@@ -36,6 +36,16 @@ class DatabaseUnavailableError(ClearwayError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
 
 
+class ContentTooLargeError(ClearwayError):
+    code = "content_too_large"
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class InternalError(ClearwayError):
+    code = "internal_error"
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+
+
 def format_validation_errors(errors: Iterable[Mapping[str, Any]]) -> str:
     """Join pydantic's `errors` as "field: reason", without the submitted values."""
     return "; ".join(

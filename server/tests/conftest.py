@@ -10,11 +10,14 @@ from clearway.accounts.models import User
 from clearway.app import create_app
 from clearway.auth.schemas import Device
 from clearway.auth.sessions import create_device_session, create_session_token
+from clearway.console.dependencies import SESSION_COOKIE_NAME
+from clearway.console.sessions import create_console_session, create_console_token
 from clearway.database import Base, create_database_engine
 from clearway.entitlements.models import PersonalEntitlement
 from clearway.entitlements.schemas import EntitlementSource
 from clearway.mail import SmtpMailSender
 from clearway.model_registry import import_all_models
+from clearway.organisations.members import appoint_administrator
 from clearway.organisations.models import Member, Organisation, OrganisationDomain
 from clearway.settings import Settings, StorageSettings
 from dev.database import create_database, drop_database, migrate_database, replace_database_name
@@ -166,3 +169,30 @@ def create_client(app, client):
 @pytest.fixture
 def signed_in_client(create_client, create_auth_headers, user):
     return create_client(headers=create_auth_headers(user))
+
+
+@pytest.fixture
+def create_console_client(create_client, session, settings):
+    """Sign admin@DOMAIN of `organisation` in to the console. `post` adds the CSRF form field."""
+
+    def create(organisation):
+        email = f"admin@{organisation.domain_names[0]}"
+        administrator = appoint_administrator(session, organisation.id, email)
+        console_session = create_console_session(session, administrator)
+        session.commit()
+        token = create_console_token(settings, console_session)
+        csrf_field = {"csrf_token": console_session.csrf_token}
+        console_client = create_client(cookies={SESSION_COOKIE_NAME: token})
+
+        def post_form(url, data=None, **options):
+            return console_client.request("POST", url, data=csrf_field | (data or {}), **options)
+
+        console_client.post = post_form
+        return console_client
+
+    return create
+
+
+@pytest.fixture
+def console_client(create_console_client, organisation):
+    return create_console_client(organisation)

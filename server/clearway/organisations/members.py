@@ -105,6 +105,8 @@ def remove_member(session: Session, member: Member) -> None:
 
 
 def change_role(session: Session, member: Member, role: MemberRole) -> None:
+    if member.removed_at is not None:
+        raise MemberRemovedError
     if role is not MemberRole.ADMINISTRATOR:
         check_other_administrator_exists(session, member)
     member.role = role

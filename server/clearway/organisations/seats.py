@@ -1,5 +1,6 @@
 """Seat accounting. A seat is one unexpired device session of a member who is not removed."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -31,10 +32,24 @@ def count_seats_used(session: Session, organisation_id: UUID) -> int:
     return count_rows(session, select_seats(organisation_id))
 
 
+def group_seats_by_member(
+    session: Session, organisation_id: UUID, members: Iterable[Member]
+) -> dict[UUID, list[DeviceSession]]:
+    """Return the signed-in devices of each of `members`, the most recently used first."""
+    seats_by_member: dict[UUID, list[DeviceSession]] = {member.id: [] for member in members}
+    statement = (
+        select_seats(organisation_id)
+        .add_columns(Member.id)
+        .where(Member.id.in_(list(seats_by_member)))
+        .order_by(DeviceSession.last_used_at.desc())
+    )
+    for seat, member_id in session.execute(statement):
+        seats_by_member[member_id].append(seat)
+    return seats_by_member
+
+
 def list_member_seats(session: Session, member: Member) -> list[DeviceSession]:
-    """Return the member's signed-in devices, the most recently used first."""
-    statement = select_seats(member.organisation_id).where(Member.id == member.id)
-    return list(session.scalars(statement.order_by(DeviceSession.last_used_at.desc())))
+    return group_seats_by_member(session, member.organisation_id, [member])[member.id]
 
 
 def check_seat_available(

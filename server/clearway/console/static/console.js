@@ -1,0 +1,11 @@
+for (const button of document.querySelectorAll('[data-dialog-id]')) {
+  const dialog = document.getElementById(button.dataset.dialogId);
+  button.addEventListener('click', () => dialog.showModal());
+}
+
+document.querySelector('[data-go-back]')?.addEventListener('click', () => history.back());
+
+// On a narrow screen the navigation scrolls sideways and could hide the current section.
+document
+  .querySelector('.sections [aria-current]')
+  ?.scrollIntoView({ block: 'nearest', inline: 'center' });
