@@ -1,3 +1,7 @@
+import { restoreSession } from './features/auth/session';
+import { startSsoLinkHandling } from './features/auth/ssoSignIn';
+import { startTokenRevocation } from './features/auth/tokenRevocation';
+import { startIncomingLinks } from './features/search/incomingLinks';
 import { configureApiClient, queryClient } from './shared/api/client';
 import { setServices, type Services } from './shared/services/services';
 import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscription';
@@ -26,5 +30,12 @@ async function startTasks(services: Services): Promise<Unsubscribe> {
   setServices(services);
   configureApiClient(services);
   const detachDeviceStores = await attachDeviceStores();
-  return combineUnsubscribes([startNetworkMonitoring(), detachDeviceStores]);
+  return combineUnsubscribes([
+    startIncomingLinks(),
+    startNetworkMonitoring(),
+    startTokenRevocation(),
+    await restoreSession(),
+    startSsoLinkHandling(),
+    detachDeviceStores,
+  ]);
 }

@@ -1,7 +1,21 @@
+import { startEntitlementChecks } from './features/billing/entitlementChecks';
 import { startPositionTracking } from './features/map/position/positionTracking';
+import { startVehicleSync } from './features/vehicle/vehicleSync';
+import { startPlaceSync } from './features/search/placeSync';
 import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscription';
+import { deleteUserStores } from './store/persistedStore';
 
 /** Starts the work that runs while a user is signed in. That user's stores are already loaded. */
 export function startUserTasks(): Unsubscribe {
-  return combineUnsubscribes([startPositionTracking()]);
+  return combineUnsubscribes([
+    startEntitlementChecks(),
+    startVehicleSync(),
+    startPositionTracking(),
+    startPlaceSync(),
+  ]);
+}
+
+/** Removes everything that a deleted account kept on this phone. Its tasks have already stopped. */
+export async function deleteUserData(userId: string): Promise<void> {
+  await deleteUserStores(userId);
 }

@@ -7,6 +7,7 @@ import { AccountScreen } from '../features/account/screens/AccountScreen';
 import { MapScreen } from '../features/map/screens/MapScreen';
 import { OfflineScreen } from '../features/offline/screens/OfflineScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
+import { useIncomingLinks } from '../features/search/incomingLinks';
 import { Icon, type IconName } from '../shared/components/Icon';
 import { colors, fonts, typography } from '../shared/constants/theme';
 import type { TabParamList } from './routes';
@@ -25,6 +26,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  useIncomingLinks();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

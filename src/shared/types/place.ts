@@ -1,15 +1,12 @@
-import { z } from 'zod';
+import type { z } from 'zod';
+import { zUserPlace } from '../api/generated/zod.gen';
 
-export const placeSchema = z.object({
-  id: z.string(),
-  label: z.string(),
-  address: z.string(),
-  lat: z.number(),
-  lon: z.number(),
-  source: z.enum(['search', 'threeWords', 'mapPress']),
-  /** The street from which the router approaches the place. */
-  street: z.string().nullish(),
-  threeWords: z.string().nullish(),
+export const placeSchema = zUserPlace.omit({
+  customName: true,
+  savedAt: true,
+  savedChangedAt: true,
+  lastUsedAt: true,
+  recentChangedAt: true,
 });
 
 /** A destination, wherever it came from. */

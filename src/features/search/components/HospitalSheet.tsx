@@ -1,0 +1,144 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDistance, formatDuration } from '../../../i18n/units';
+import { isConnectionError } from '../../../shared/api/errors';
+import { findNearestHospitals, type HospitalResult } from '../../../shared/api/generated';
+import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
+import { Divider } from '../../../shared/components/Divider';
+import { ListRow } from '../../../shared/components/ListRow';
+import { ModalSheet } from '../../../shared/components/ModalSheet';
+import { Spinner } from '../../../shared/components/Spinner';
+import { StateMessage } from '../../../shared/components/StateMessage';
+import { spacing } from '../../../shared/constants/theme';
+import type { Place } from '../../../shared/types/place';
+import { createResultPlace, getAddressDetail } from '../../../shared/utils/places';
+import { usePositionStore } from '../../../store/positionStore';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { getActiveVehicle } from '../../../store/vehicleStore';
+import { getKindIcon } from '../utils/placeKinds';
+
+const PROBLEM_ICONS = {
+  noPosition: 'crosshairs-question',
+  offline: 'cloud-off-outline',
+  failed: 'alert-circle-outline',
+  none: 'hospital-box-outline',
+} as const;
+
+interface HospitalListProps {
+  onSelect: (place: Place) => void;
+}
+
+interface HospitalProblemProps {
+  problem: keyof typeof PROBLEM_ICONS;
+  onRetry?: () => void;
+}
+
+function HospitalProblem({ problem, onRetry }: HospitalProblemProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StateMessage
+      icon={PROBLEM_ICONS[problem]}
+      title={t(`search.hospitals.${problem}.title`)}
+      message={t(`search.hospitals.${problem}.message`)}
+    >
+      {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
+    </StateMessage>
+  );
+}
+
+function HospitalRow({
+  hospital,
+  onSelect,
+}: HospitalListProps & { hospital: HospitalResult }): ReactElement {
+  const units = useSettingsStore(settings => settings.units);
+  const place = createResultPlace(hospital);
+  return (
+    <View>
+      <ListRow
+        {...getKindIcon('emergency_hospital')}
+        title={place.label}
+        subtitle={getAddressDetail(place)}
+        detail={
+          <View style={styles.drivingTime}>
+            <AppText variant="action" color="accent">
+              {formatDuration(hospital.durationS)}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              {formatDistance(hospital.distanceM, units)}
+            </AppText>
+          </View>
+        }
+        onPress={() => onSelect(place)}
+      />
+      <Divider />
+    </View>
+  );
+}
+
+function HospitalList({ onSelect }: HospitalListProps): ReactElement {
+  const { t } = useTranslation();
+  const fix = usePositionStore(state => state.fix);
+  const body = fix && { origin: { lat: fix.lat, lon: fix.lon }, profile: getActiveVehicle() };
+  const {
+    data: hospitals,
+    error,
+    refetch,
+  } = useQuery({
+    // The position is not in the key, so that the order stays still while the crew chooses.
+    queryKey: ['nearestHospitals'],
+    queryFn: body
+      ? async ({ signal }) => (await findNearestHospitals({ body, signal })).data.hospitals
+      : skipToken,
+    gcTime: 0,
+  });
+
+  if (!fix) {
+    return <HospitalProblem problem="noPosition" />;
+  }
+  if (error) {
+    const problem = isConnectionError(error) ? 'offline' : 'failed';
+    return <HospitalProblem problem={problem} onRetry={() => void refetch()} />;
+  }
+  if (!hospitals) {
+    return (
+      <View style={styles.loading}>
+        <Spinner size="large" />
+      </View>
+    );
+  }
+  if (hospitals.length === 0) {
+    return <HospitalProblem problem="none" />;
+  }
+  return (
+    <View>
+      {hospitals.map(hospital => (
+        <HospitalRow key={hospital.id} hospital={hospital} onSelect={onSelect} />
+      ))}
+      <AppText variant="caption" color="muted" style={styles.caveat}>
+        {t('search.hospitals.caveat')}
+      </AppText>
+    </View>
+  );
+}
+
+export function HospitalSheet({
+  onSelect,
+  onClose,
+}: HospitalListProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ModalSheet title={t('search.hospitals.title')} onClose={onClose}>
+      <HospitalList onSelect={onSelect} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  drivingTime: { alignItems: 'flex-end' },
+  loading: { paddingVertical: 2 * spacing.xl },
+  caveat: { marginVertical: spacing.md },
+});

@@ -1,0 +1,34 @@
+import { syncSavedPlaces, type UserPlace } from '../../shared/api/generated';
+import { startSyncLoop } from '../../shared/api/syncLoop';
+import { combineUnsubscribes, type Unsubscribe } from '../../shared/services/subscription';
+import { watchForeground } from '../../shared/utils/appState';
+import { usePlacesStore } from '../../store/placesStore';
+
+const MAX_CHANGES_PER_REQUEST = 100;
+
+function listUnsyncedPlaces(): UserPlace[] {
+  const { places, unsyncedIds } = usePlacesStore.getState();
+  return places.filter(place => unsyncedIds.includes(place.id));
+}
+
+async function syncPlaces(signal: AbortSignal): Promise<void> {
+  const changes = listUnsyncedPlaces().slice(0, MAX_CHANGES_PER_REQUEST);
+  const { data } = await syncSavedPlaces({ body: { changes }, signal });
+
+  // An edit made during the request replaced its object, so it is not among `changes`.
+  const unsyncedPlaces = listUnsyncedPlaces().filter(place => !changes.includes(place));
+  const unsyncedIds = unsyncedPlaces.map(place => place.id);
+  const syncedPlaces = data.places.filter(place => !unsyncedIds.includes(place.id));
+  usePlacesStore.setState({ places: [...unsyncedPlaces, ...syncedPlaces], unsyncedIds });
+}
+
+/** Sends this phone's edits of Saved and Recent, and adopts those of the user's other phones. */
+export function startPlaceSync(): Unsubscribe {
+  const { requestSync, stop } = startSyncLoop(syncPlaces);
+  const stopWatchingEdits = usePlacesStore.subscribe(({ unsyncedIds }) => {
+    if (unsyncedIds.length > 0) {
+      requestSync();
+    }
+  });
+  return combineUnsubscribes([stop, stopWatchingEdits, watchForeground(requestSync)]);
+}

@@ -1,0 +1,27 @@
+import type { PlaceResult, Position } from '../api/generated';
+import { placeSchema, type Place } from '../types/place';
+import { formatCoordinates } from './geo';
+
+export function createResultPlace(result: PlaceResult): Place {
+  return placeSchema.parse({ ...result, source: 'search' });
+}
+
+/** Returns a place that is known only by its position. */
+export function createPositionPlace({ lat, lon }: Position, fields: Partial<Place> = {}): Place {
+  const coordinates = formatCoordinates({ lat, lon });
+  return {
+    id: coordinates,
+    label: coordinates,
+    address: coordinates,
+    lat,
+    lon,
+    source: 'search',
+    category: 'coordinates',
+    ...fields,
+  };
+}
+
+/** Returns what the address adds to the label, e.g. "Easton, BS5 0NY". It can be empty. */
+export function getAddressDetail({ label, address }: Place): string {
+  return address.startsWith(label) ? address.slice(label.length).replace(/^, /, '') : address;
+}
