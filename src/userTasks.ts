@@ -1,5 +1,7 @@
 import { startEntitlementChecks } from './features/billing/entitlementChecks';
+import { startGuidance } from './features/guidance/runtime/startGuidance';
 import { startPositionTracking } from './features/map/position/positionTracking';
+import { startTrafficSync } from './features/routing/trafficSync';
 import { startVehicleSync } from './features/vehicle/vehicleSync';
 import { startPlaceSync } from './features/search/placeSync';
 import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscription';
@@ -11,6 +13,8 @@ export function startUserTasks(): Unsubscribe {
     startEntitlementChecks(),
     startVehicleSync(),
     startPositionTracking(),
+    startTrafficSync(),
+    startGuidance(),
     startPlaceSync(),
   ]);
 }

@@ -1,3 +1,4 @@
+import { RELOCATION_FIX_COUNT } from '../../src/features/map/position/FixFilter';
 import {
   createRouteLine,
   getPointAt,
@@ -92,7 +93,10 @@ export class DriveSimulator {
   setPosition({ lat, lon, headingDeg = 0 }: Position & { headingDeg?: number }): void {
     this.pose = { lat, lon, headingDeg };
     this.park();
-    this.step();
+    // The app drops a jump as an outlier until further fixes confirm it.
+    for (let fixCount = 0; fixCount < RELOCATION_FIX_COUNT; fixCount += 1) {
+      this.emitFix(0);
+    }
   }
 
   /** Drives to the end of `route` from its point nearest to the vehicle. */
@@ -124,15 +128,20 @@ export class DriveSimulator {
   /** Advances by one simulated second. */
   step(): void {
     const speedMps = this.getSpeedMps();
-    this.simulatedTimeMs = Math.max(Date.now(), this.simulatedTimeMs + FIX_INTERVAL_MS);
+    this.simulatedTimeMs += FIX_INTERVAL_MS;
     this.moveBy(speedMps);
+    this.emitFix(speedMps);
+    this.changes.emit(this.getState());
+  }
+
+  private emitFix(speedMps: number): void {
+    this.simulatedTimeMs = Math.max(Date.now(), this.simulatedTimeMs);
     const { hasSignal, accuracyM, noiseM } = this.settings;
     if (this.pose && hasSignal) {
       const exactFix = { ...this.pose, accuracyM, speedMps, at: this.simulatedTimeMs };
       this.compass.headings.emit(this.pose.headingDeg);
       this.location.fixes.emit(addNoise(exactFix, noiseM, Math.random));
     }
-    this.changes.emit(this.getState());
   }
 
   private scheduleStep(): void {

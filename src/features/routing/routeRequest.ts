@@ -2,9 +2,7 @@ import type { Position, RouteProfile, RouteRequest } from '../../shared/api/gene
 import { zRouteProfile } from '../../shared/api/generated/zod.gen';
 import type { PositionFix } from '../../shared/services/positioning';
 import type { Place } from '../../shared/types/place';
-
-/** At or below this speed a receiver's course is noise. */
-export const MIN_COURSE_SPEED_MPS = 2;
+import { getCourseDeg } from '../map/position/fixRules';
 
 interface RouteQuery {
   fix: PositionFix;
@@ -23,9 +21,8 @@ export function createRouteRequest({
   ...preferences
 }: RouteQuery): RouteRequest {
   const { id: placeId, lat, lon, street, entrance } = destination;
-  const isMoving = (fix.speedMps ?? 0) > MIN_COURSE_SPEED_MPS;
   return {
-    origin: { lat: fix.lat, lon: fix.lon, headingDeg: isMoving ? fix.headingDeg : null },
+    origin: { lat: fix.lat, lon: fix.lon, headingDeg: getCourseDeg(fix) },
     destination: { lat, lon, street, entrance, placeId },
     profile: zRouteProfile.parse(profile),
     ...preferences,

@@ -1,0 +1,31 @@
+import type { Unsubscribe } from '../../../shared/services/subscription';
+import { endTrip, getTrip, useTripStore, type Trip } from '../../../store/tripStore';
+import { isTripResumable } from './checkpoint';
+import { GuidanceSession } from './GuidanceSession';
+
+/** Guides each trip of the trip store, including one saved before the app was killed. */
+export function startGuidance(): Unsubscribe {
+  let session: GuidanceSession | null = null;
+
+  function switchSession(trip: Trip | null): void {
+    session?.stop();
+    session = trip && new GuidanceSession(trip);
+    session?.start();
+  }
+
+  const savedTrip = getTrip();
+  if (savedTrip && !isTripResumable(savedTrip)) {
+    endTrip();
+  }
+  switchSession(getTrip());
+
+  const unsubscribe = useTripStore.subscribe(({ trip }, previous) => {
+    if (trip?.id !== previous.trip?.id) {
+      switchSession(trip);
+    }
+  });
+  return () => {
+    unsubscribe();
+    switchSession(null);
+  };
+}
