@@ -1,5 +1,5 @@
 import type { LineString } from 'geojson';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import type { ExemptionUse, Position, Route } from '../../../shared/api/generated';
 import { colors, signColors } from '../../../shared/constants/theme';
 import type { LineWidths, MapLayer } from '../../../shared/services/mapView';
@@ -7,6 +7,7 @@ import { toLonLat } from '../../../shared/utils/geo';
 import { createRouteLine, getFraction, getPointAt, type RouteLine } from '../../routing/routeLine';
 import { EXEMPTION_KIND_ICONS } from '../../vehicle/icons';
 import { useMapPalette } from '../hooks/useMapTheme';
+import { usePreviousValue } from '../hooks/usePreviousValue';
 import {
   createRouteShape,
   createStretchesShape,
@@ -90,15 +91,6 @@ export function RouteLayer({
         ))}
     </>
   );
-}
-
-/** Returns what `value` was before its latest change. */
-function usePreviousValue(value: number): number {
-  const [history, setHistory] = useState({ previous: value, current: value });
-  if (value !== history.current) {
-    setHistory({ previous: history.current, current: value });
-  }
-  return history.previous;
 }
 
 interface StretchesProps {

@@ -1,12 +1,12 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use } from 'react';
 import { getPosition } from 'suncalc';
 import type { Position } from '../../../shared/api/generated';
 import { mapPalettes, type MapTheme } from '../../../shared/constants/theme';
 import { usePositionStore } from '../../../store/positionStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { getBoundsCentre, UK_BOUNDS } from '../utils/bounds';
+import { useClock } from './useClock';
 
-const CLOCK_INTERVAL_MS = 60_000;
 /** The sun has set when its upper edge, one radius above its centre, is below the horizon. */
 const SUNSET_ALTITUDE_DEG = -0.27;
 const UK_CENTRE = getBoundsCentre(UK_BOUNDS);
@@ -16,14 +16,8 @@ export const MapThemeContext = createContext<MapTheme>('night');
 /** Returns the user's choice, or else day from sunrise to sunset where the vehicle is. */
 export function useMapTheme(): MapTheme {
   const setting = useSettingsStore(state => state.mapTheme);
-  const [now, setNow] = useState(() => new Date());
+  const now = useClock();
   const isDay = usePositionStore(({ fix }) => isSunUp(now, fix ?? UK_CENTRE));
-
-  useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
-
   const automaticTheme = isDay ? 'day' : 'night';
   return setting === 'auto' ? automaticTheme : setting;
 }

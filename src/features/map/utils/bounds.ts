@@ -23,6 +23,13 @@ export function getBoundsCentre([west, south, east, north]: BoundingBox): Positi
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
+export function isInBounds(
+  { lat, lon }: Position,
+  [west, south, east, north]: BoundingBox,
+): boolean {
+  return lon >= west && lon <= east && lat >= south && lat <= north;
+}
+
 /** Returns the box for a camera that shows `destination` and the whole of each route. */
 export function getOverviewBounds(destination: Position, routes: Route[]): BoundingBox {
   const points = [

@@ -1,6 +1,7 @@
 import { t } from '../../../i18n';
 import { normaliseHeadingDeg } from '../../../shared/utils/geo';
-import type { CurrentRoad } from '../../../store/positionStore';
+import type { CurrentRoad, PositionState } from '../../../store/positionStore';
+import { isLowAccuracy } from '../position/fixRules';
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 const COMPASS_SECTOR_DEG = 360 / COMPASS_POINTS.length;
@@ -41,4 +42,19 @@ export function formatRoadName({
   roadNumber,
 }: Pick<CurrentRoad, 'name' | 'roadNumber'>): string {
   return name || roadNumber || t('map.unnamedRoad');
+}
+
+/** Returns the current road's name, or the reason why there is none. */
+export function formatCurrentRoad({ road, roadDataStatus, fix }: PositionState): string {
+  if (road) {
+    return formatRoadName(road);
+  }
+  return fix && isLowAccuracy(fix)
+    ? t('map.banner.roadUncertain')
+    : t(`map.banner.roadData.${roadDataStatus}`);
+}
+
+/** Returns e.g. "± 8 m". */
+export function formatAccuracy(accuracyM: number): string {
+  return t('map.banner.accuracy', { accuracyM: Math.ceil(accuracyM) });
 }
