@@ -1,6 +1,111 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components/Screen';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { spacing } from '../../../shared/constants/theme';
+import { endTrip, useTripStore, type Trip } from '../../../store/tripStore';
+import { AppMap } from '../../map/components/AppMap';
+import { useCameraFollowing } from '../../map/hooks/useCameraFollowing';
+import { useMapLayout } from '../../map/hooks/useMapLayout';
+import { useMeasuredHeight } from '../../map/hooks/useMeasuredHeight';
+import { CONTROLS_HEIGHT, DrivingControls } from '../components/DrivingControls';
+import { GuidanceLayers } from '../components/GuidanceLayers';
+import { ManeuverCard } from '../components/ManeuverCard';
+import { StatusChips } from '../components/StatusChips';
+import { TripOptions } from '../components/TripOptions';
+import { TripSheet } from '../components/TripSheet';
+import { TripSummary } from '../components/TripSummary';
+import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
+import { useGuidance } from '../hooks/useGuidance';
 
-export function GuidanceScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+/** Room for a card with lanes, so that the open sheet's switches stay put when lanes appear. */
+const RESERVED_CARD_HEIGHT = 180;
+
+export function GuidanceScreen(): ReactElement | null {
+  const trip = useTripStore(state => state.trip);
+  return trip && <TripGuidance key={trip.id} trip={trip} />;
 }
+
+/** Lays out the screen. It subscribes to no fix: each child selects the values that it shows. */
+function TripGuidance({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const { destination, route } = trip;
+  const hasArrived = useGuidance(guidance => guidance.hasArrived) ?? false;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [dialog, setDialog] = useState<'end' | 'share' | null>(null);
+  const { isFollowing, stopFollowing, resumeFollowing } = useCameraFollowing();
+
+  const { width, height } = useWindowDimensions();
+  const { insets, panelFrame, getCoveredEdges } = useMapLayout();
+  const [cardHeight, handleCardLayout] = useMeasuredHeight();
+  const [chipsHeight, handleChipsLayout] = useMeasuredHeight();
+  const [summaryHeight, handleSummaryLayout] = useMeasuredHeight();
+  const mapArea = getCoveredEdges({
+    top: insets.top + cardHeight,
+    bottom: insets.bottom + summaryHeight,
+  });
+  const coveredEdges = { ...mapArea, top: mapArea.top + chipsHeight };
+  const openSheetTop = insets.top + Math.max(cardHeight, RESERVED_CARD_HEIGHT) + spacing.sm;
+
+  const closeSheet = () => setIsSheetOpen(false);
+  const closeDialog = () => setDialog(null);
+  const requestEnd = () => (hasArrived ? endTrip() : setDialog('end'));
+  useAndroidBackButton(isSheetOpen && !hasArrived ? closeSheet : requestEnd);
+
+  return (
+    <View style={styles.screen}>
+      <AppMap
+        isRotationEnabled
+        attributionPosition={{ left: mapArea.left + spacing.md, bottom: mapArea.bottom + 2 }}
+        onUserPan={stopFollowing}
+      >
+        <GuidanceLayers
+          destination={destination}
+          frame={{ width, height, coveredEdges, controlsHeight: CONTROLS_HEIGHT }}
+          isFollowing={isFollowing}
+        />
+      </AppMap>
+      <View onLayout={handleCardLayout} style={[styles.card, panelFrame, { top: insets.top }]}>
+        <ManeuverCard destination={destination} />
+      </View>
+      <View style={[styles.mapArea, mapArea]}>
+        <View onLayout={handleChipsLayout} style={styles.chips}>
+          <StatusChips route={route} />
+        </View>
+        <DrivingControls isFollowing={isFollowing} onRecentre={resumeFollowing} />
+      </View>
+      <TripSheet
+        summary={
+          <TripSummary
+            destination={destination}
+            hasArrived={hasArrived}
+            onShare={() => setDialog('share')}
+            onEnd={requestEnd}
+          />
+        }
+        details={hasArrived ? null : <TripOptions trip={trip} onClose={closeSheet} />}
+        detailsHeight={Math.max(0, height - openSheetTop - mapArea.bottom)}
+        isOpen={isSheetOpen}
+        onOpenChange={setIsSheetOpen}
+        onSummaryLayout={handleSummaryLayout}
+      />
+      {dialog === 'end' && (
+        <ConfirmDialog
+          title={t('guidance.end.title')}
+          message={t('guidance.end.message', { destination: destination.label })}
+          confirmLabel={t('guidance.end.confirm')}
+          cancelLabel={t('guidance.end.cancel')}
+          onConfirm={endTrip}
+          onCancel={closeDialog}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  card: { position: 'absolute', paddingTop: spacing.sm, paddingHorizontal: spacing.md },
+  mapArea: { position: 'absolute', pointerEvents: 'box-none' },
+  chips: { paddingTop: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,82 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../../shared/components/IconButton';
+import { spacing } from '../../../shared/constants/theme';
+import { updateSettings, useSettingsStore } from '../../../store/settingsStore';
+import { HudChip } from '../../map/components/HudChip';
+import { useGuidance } from '../hooks/useGuidance';
+import { requestReroute } from '../runtime/rerouteTriggers';
+import { SPEED_DISC_SIZE, SpeedDiscs } from './SpeedDiscs';
+
+/** The strip under the controls that holds the map's logo and attribution. */
+const ATTRIBUTION_HEIGHT = 30;
+export const CONTROLS_HEIGHT = ATTRIBUTION_HEIGHT + SPEED_DISC_SIZE;
+
+interface DrivingControlsProps {
+  isFollowing: boolean;
+  onRecentre: () => void;
+}
+
+export const DrivingControls = memo(function DrivingControls({
+  isFollowing,
+  onRecentre,
+}: DrivingControlsProps) {
+  const { t } = useTranslation();
+  const isDriving = useGuidance(guidance => !guidance.hasArrived);
+  return (
+    <View style={styles.controls}>
+      {isDriving && <SpeedDiscs />}
+      <View style={styles.buttons}>
+        <View style={styles.buttonRow}>
+          {!isFollowing && (
+            <IconButton
+              variant="accent"
+              icon="crosshairs-gps"
+              label={t('map.recentre')}
+              onPress={onRecentre}
+            />
+          )}
+          {isDriving && <MuteButton />}
+        </View>
+        {isDriving && (
+          <HudChip
+            icon="directions-fork"
+            text={t('guidance.reroute.action')}
+            onPress={requestReroute}
+            style={styles.rerouteButton}
+          />
+        )}
+      </View>
+    </View>
+  );
+});
+
+function MuteButton(): ReactElement {
+  const { t } = useTranslation();
+  const isMuted = useSettingsStore(state => state.isMuted);
+  return (
+    <IconButton
+      variant="hud"
+      icon={isMuted ? 'volume-off' : 'volume-high'}
+      color={isMuted ? 'danger' : 'text'}
+      label={t(isMuted ? 'guidance.unmute' : 'guidance.mute')}
+      onPress={() => updateSettings({ isMuted: !isMuted })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: ATTRIBUTION_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  buttons: { flex: 1, alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
+  buttonRow: { flexDirection: 'row', gap: spacing.sm },
+  rerouteButton: { alignSelf: 'flex-end' },
+});

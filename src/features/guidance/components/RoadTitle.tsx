@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { spacing } from '../../../shared/constants/theme';
+import { RoadNumberBadge } from '../../map/components/RoadNumberBadge';
+
+/** Longer text takes the smaller size, at which two lines are barely taller than one. */
+const MAX_LARGE_CHARACTER_COUNT = 23;
+
+interface RoadTitleProps {
+  title: string;
+  roadNumber?: string | null;
+}
+
+export function RoadTitle({ title, roadNumber }: RoadTitleProps): ReactElement {
+  const badgeText = roadNumber && roadNumber !== title ? roadNumber : '';
+  const isLong = title.length + badgeText.length > MAX_LARGE_CHARACTER_COUNT;
+  return (
+    <View style={styles.row}>
+      <AppText variant={isLong ? 'action' : 'heading'} numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      {badgeText !== '' && <RoadNumberBadge roadNumber={badgeText} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+});

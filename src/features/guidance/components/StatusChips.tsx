@@ -1,0 +1,121 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDistance } from '../../../i18n/units';
+import type { Route } from '../../../shared/api/generated';
+import { spacing, tones } from '../../../shared/constants/theme';
+import { usePositionStore } from '../../../store/positionStore';
+import { useSettingsStore } from '../../../store/settingsStore';
+import { useTripStore } from '../../../store/tripStore';
+import { HudChip } from '../../map/components/HudChip';
+import { isLowAccuracy } from '../../map/position/fixRules';
+import { openLocationSettings } from '../../map/position/locationPermission';
+import { useGuidance } from '../hooks/useGuidance';
+import { useGuidanceStore } from '../runtime/guidanceStore';
+
+/** In order of urgency. */
+export const StatusChips = memo(function StatusChips({ route }: { route: Route }) {
+  return (
+    <View style={styles.chips}>
+      <ExemptionChips />
+      <RerouteChip />
+      <PositionChip />
+      <RouteChips route={route} />
+    </View>
+  );
+});
+
+function ExemptionChips(): ReactElement {
+  const { t } = useTranslation();
+  const kinds = useGuidance(({ activeExemptions }) => [
+    ...new Set(activeExemptions.map(exemption => exemption.kind)),
+  ]);
+  return (
+    <>
+      {kinds?.map(kind => (
+        <HudChip
+          key={kind}
+          variant="exemption"
+          icon="alarm-light"
+          text={t('guidance.chips.exemption', { kind: t(`guidance.exemptionKinds.${kind}`) })}
+        />
+      ))}
+    </>
+  );
+}
+
+function RerouteChip(): ReactElement | null {
+  const { t } = useTranslation();
+  const reroute = useGuidanceStore(state => state.reroute);
+  if (!reroute) {
+    return null;
+  }
+  if (reroute.status === 'failed') {
+    const reason = t(`guidance.routeFailures.${reroute.reason}`);
+    const text = t('guidance.reroute.failed', { reason });
+    return <HudChip icon={tones.danger.icon} iconColor="danger" text={text} />;
+  }
+  const text = t(`guidance.reroute.${reroute.status}.${reroute.cause}`);
+  return reroute.status === 'requesting' ? (
+    <HudChip icon="sync" iconColor="accent" text={text} />
+  ) : (
+    <HudChip icon={tones.success.icon} iconColor="success" text={text} />
+  );
+}
+
+function PositionChip(): ReactElement | null {
+  const { t } = useTranslation();
+  const isRefused = usePositionStore(state => state.permission === 'refused');
+  const isSignalLost = usePositionStore(({ fix, isStale }) => fix === null || isStale);
+  const isInaccurate = usePositionStore(({ fix }) => fix !== null && isLowAccuracy(fix));
+  const isEstimated = useGuidance(guidance => guidance.isEstimated);
+  const isJoining = useGuidance(guidance => !guidance.hasJoinedRoute);
+  if (isRefused) {
+    const text = t('guidance.chips.locationOff');
+    return (
+      <HudChip
+        icon="crosshairs-off"
+        iconColor="danger"
+        text={text}
+        onPress={openLocationSettings}
+      />
+    );
+  }
+  if (isEstimated || isSignalLost) {
+    const text = t(isEstimated ? 'guidance.chips.estimated' : 'map.banner.stale');
+    return <HudChip icon="crosshairs-off" iconColor="exemption" text={text} />;
+  }
+  if (isInaccurate) {
+    const text = t('map.banner.lowAccuracy');
+    return <HudChip icon="crosshairs-question" iconColor="exemption" text={text} />;
+  }
+  return isJoining ? (
+    <HudChip icon="map-marker-path" iconColor="accent" text={t('guidance.chips.joinRoute')} />
+  ) : null;
+}
+
+function RouteChips({ route }: { route: Route }): ReactElement {
+  const { t } = useTranslation();
+  const units = useSettingsStore(state => state.units);
+  const patientMode = useTripStore(state => state.patientMode);
+  const isDriving = useGuidance(guidance => !guidance.hasArrived);
+  const walkText = t('guidance.chips.finalWalk', {
+    distance: formatDistance(route.walkDistanceM, units),
+  });
+  return (
+    <>
+      {route.walkDistanceM > 0 && <HudChip icon="walk" iconColor="exemption" text={walkText} />}
+      {patientMode && <HudChip variant="patient" icon="bed" text={t('map.mode.patient')} />}
+      {isDriving && route.computedOffline && (
+        <HudChip icon="cloud-off-outline" text={t('guidance.chips.offlineRoute')} />
+      )}
+      {isDriving && route.patientMode && route.humpCount > 0 && (
+        <HudChip icon={tones.caution.icon} iconColor="exemption" text={t('guidance.chips.humps')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
+});
