@@ -17,11 +17,14 @@ from clearway.entitlements.models import PersonalEntitlement
 from clearway.entitlements.schemas import EntitlementSource
 from clearway.mail import SmtpMailSender
 from clearway.model_registry import import_all_models
-from clearway.organisations.members import appoint_administrator
+from clearway.organisations.members import appoint_administrator, find_member
 from clearway.organisations.models import Member, Organisation, OrganisationDomain
 from clearway.settings import Settings, StorageSettings
 from dev.database import create_database, drop_database, migrate_database, replace_database_name
 from dev.fake_purchase_verifier import FakePurchaseVerifier
+from dev.mail_sink import MailSink
+from dev.oidc_provider import CLIENT_ID, CLIENT_SECRET, create_oidc_provider
+from tests.support.servers import find_free_port, serve_app
 
 pytest_plugins = ["tests.support.osm"]
 
@@ -94,8 +97,8 @@ def create_organisation(session):
             "seat_limit": 10,
             "licence_expires_at": datetime.now(UTC) + timedelta(days=365),
             "oidc_issuer": "https://identity.example",
-            "oidc_client_id": "clearway",
-            "oidc_client_secret": "client-secret",
+            "oidc_client_id": CLIENT_ID,
+            "oidc_client_secret": CLIENT_SECRET,
             "domains": [OrganisationDomain(name=domain or f"{uuid4().hex}.example")],
         }
         organisation = Organisation(**defaults | fields)
@@ -196,3 +199,41 @@ def create_console_client(create_client, session, settings):
 @pytest.fixture
 def console_client(create_console_client, organisation):
     return create_console_client(organisation)
+
+
+@pytest.fixture
+def mail_sink(settings):
+    settings.smtp_port = find_free_port()
+    with MailSink(settings.smtp_port) as sink:
+        yield sink
+
+
+@pytest.fixture(scope="session")
+def oidc_issuer():
+    port = find_free_port()
+    issuer = f"http://127.0.0.1:{port}"
+    with serve_app(create_oidc_provider(issuer), port):
+        yield issuer
+
+
+@pytest.fixture
+def sso_organisation(session, organisation, oidc_issuer):
+    """`organisation`, with a running identity provider."""
+    organisation.oidc_issuer = oidc_issuer
+    session.commit()
+    return organisation
+
+
+@pytest.fixture
+def member_user(create_user, organisation):
+    return create_user("crew@ambulance.example", organisation=organisation)
+
+
+@pytest.fixture
+def member(session, organisation, member_user):
+    return find_member(session, organisation.id, member_user.email)
+
+
+@pytest.fixture
+def member_client(create_client, create_auth_headers, member_user):
+    return create_client(headers=create_auth_headers(member_user))

@@ -57,6 +57,7 @@ def check_email_domain(organisation: Organisation, email: str) -> None:
 
 def check_other_administrator_exists(session: Session, member: Member) -> None:
     lock_organisation(session, member.organisation_id)
+    session.refresh(member)
     other_administrators = select_current_members(member.organisation_id).where(
         Member.role == MemberRole.ADMINISTRATOR, Member.id != member.id
     )
