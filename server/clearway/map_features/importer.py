@@ -13,6 +13,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from clearway.bulk_copy import copy_rows
+from clearway.graph_build.osm_reader import select_rule_tags
 from clearway.map_features.models import MapBuilding, MapOverlayFeature, MapRoad
 from clearway.map_features.osm_geometry import (
     encode_area,
@@ -24,6 +25,7 @@ from clearway.map_features.overlays import Overlay, list_node_overlays, list_way
 from clearway.map_features.schemas import OverlayKind
 from clearway.road_rules.one_way import is_one_way
 from clearway.road_rules.roads import Tags, get_road_class, get_value, is_affirmed, is_tunnel
+from clearway.road_rules.signs import get_road_name, get_road_number
 from clearway.road_rules.speeds import get_speed_limit_kph
 
 LAYER_PATTERN = re.compile(r"[+-]?[0-9]")
@@ -95,8 +97,8 @@ class FeatureReader:
         self._collect_way_overlays(way, tags, geometry)
         yield (
             way.id,
-            tags.get("name"),
-            tags.get("ref", "").partition(";")[0].strip() or None,
+            get_road_name(tags) or None,
+            get_road_number(tags) or None,
             get_value(tags, "highway"),
             is_one_way(tags),
             is_tunnel(tags),
@@ -109,12 +111,12 @@ class FeatureReader:
     def _collect_node_overlays(self, node: Node, tags: Tags) -> None:
         if tags.get("emergency") == "fire_hydrant":
             self.overlays.append((*Overlay(OverlayKind.HYDRANT), encode_node(node)))
-        if overlays := list_node_overlays(tags):
+        if overlays := list_node_overlays(select_rule_tags(tags)):
             self._pending_overlays[node.id] = [(*item, encode_node(node)) for item in overlays]
 
     def _collect_way_overlays(self, way: Way, tags: Tags, geometry: str) -> None:
         for node in way.nodes:
             self.overlays += self._pending_overlays.pop(node.ref, ())
-        for overlay in list_way_overlays(tags):
+        for overlay in list_way_overlays(select_rule_tags(tags)):
             midpoint = shapely.from_wkb(geometry).interpolate(0.5, normalized=True)
             self.overlays.append((*overlay, midpoint.wkb_hex))

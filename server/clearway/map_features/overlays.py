@@ -1,8 +1,10 @@
 """The markers of a node or a way, derived from the rules that the router applies to it."""
 
 from collections.abc import Iterable, Iterator
+from functools import lru_cache
 from typing import NamedTuple
 
+from clearway.graph_build.osm_reader import TagSet
 from clearway.map_features.schemas import OverlayKind
 from clearway.road_rules.humps import is_hump
 from clearway.road_rules.passage import Passage, get_node_passage, get_way_passage
@@ -11,6 +13,7 @@ from clearway.vehicles.schemas import ExemptionKind
 
 CENTIMETRES_PER_METRE = 100
 KILOGRAMS_PER_TONNE = 1000
+CACHED_TAG_SET_COUNT = 20_000
 OVERLAY_KINDS_BY_EXEMPTION = {
     ExemptionKind.BUS_GATE: OverlayKind.BUS_GATE,
     ExemptionKind.LTN_FILTER: OverlayKind.LTN_FILTER,
@@ -25,13 +28,17 @@ class Overlay(NamedTuple):
     max_weight_t: float | None = None
 
 
-def list_node_overlays(tags: Tags) -> list[Overlay]:
+@lru_cache(CACHED_TAG_SET_COUNT)
+def list_node_overlays(rule_tags: TagSet) -> list[Overlay]:
     """Return the markers of a node that lies on a road."""
+    tags = dict(rule_tags)
     passages = [get_node_passage(tags, direction) for direction in Direction]
     return list_overlays(tags, passages) if any(passages) else [Overlay(OverlayKind.BARRIER)]
 
 
-def list_way_overlays(tags: Tags) -> list[Overlay]:
+@lru_cache(CACHED_TAG_SET_COUNT)
+def list_way_overlays(rule_tags: TagSet) -> list[Overlay]:
+    tags = dict(rule_tags)
     return list_overlays(tags, [get_way_passage(tags, direction) for direction in Direction])
 
 

@@ -29,12 +29,19 @@ def print_step(description: str) -> Iterator[None]:
 def print_summary(summary: "ImportSummary") -> None:
     print(f"\nMap version {summary.map_version.data_version} is active.")
     counts = {
+        "drivable ways": summary.graph.way_count,
+        "directed edges": summary.graph.edge_count,
+        "turn restrictions": summary.graph.restriction_count,
         "overlay features": summary.features.overlay_count,
         "buildings": summary.features.building_count,
         "addresses and places": summary.place_count,
     }
     for description, count in counts.items():
         print(f"{count:>12,}  {description}")
+    if summary.graph.unparsed_values:
+        print("\nTag values that could not be parsed:")
+        for tag, count in summary.graph.unparsed_values.most_common():
+            print(f"{count:>12,}  {tag}")
 
 
 @commands.command("import-map")

@@ -12,14 +12,15 @@ from sqlalchemy import ColumnElement, delete, func, select, text, update
 from sqlalchemy.orm import Session
 
 from clearway.database import Base, open_session
+from clearway.graph_build.builder import GraphSummary, build_graph
 from clearway.live_updates.publishing import publish_to_everyone
 from clearway.live_updates.schemas import MapVersionChanged
 from clearway.map_features.importer import FeatureCounts, import_map_features
 from clearway.map_import.errors import ImportInProgressError
 from clearway.map_import.models import MapVersion
 from clearway.map_import.normalisation import normalise_osm_file
+from clearway.map_import.search_index import start_search_index
 from clearway.map_import.versions import find_active_map_version, get_map_directory, get_osm_path
-from clearway.places.importer import import_places
 from clearway.settings import StorageSettings
 
 IMPORT_LOCK_NAME = "clearway.map_import"
@@ -31,6 +32,7 @@ StepReporter = Callable[[str], AbstractContextManager[object]]
 @dataclass(frozen=True)
 class ImportSummary:
     map_version: MapVersion
+    graph: GraphSummary
     features: FeatureCounts
     place_count: int
 
@@ -74,21 +76,24 @@ def create_data_version() -> str:
 def build_map_version(
     settings: StorageSettings, map_version: MapVersion, source_path: Path, report_step: StepReporter
 ) -> ImportSummary:
-    """Write the version's files, then its rows and its activation in one transaction."""
+    """Write the version's files and rows, which no request reads until the last step commits."""
     map_directory = get_map_directory(settings, map_version)
     map_directory.mkdir(parents=True)
     osm_path = get_osm_path(settings, map_version)
     with report_step("Checking the file"):
         normalise_osm_file(source_path, osm_path)
-    with open_session(settings) as session:
-        with report_step("Importing roads, overlays and buildings"):
+    with start_search_index(settings, map_version.id, osm_path) as place_count_future:
+        with report_step("Building the routing graph"):
+            graph = build_graph(osm_path, map_directory)
+        with report_step("Importing roads and buildings"), open_session(settings) as session:
             features = import_map_features(session, map_version.id, osm_path)
-        with report_step("Indexing addresses and places"):
-            place_count = import_places(session, map_version.id, osm_path)
-        with report_step("Activating the map"):
-            analyse_map_tables(session)
-            activate_map_version(session, map_version)
-    return ImportSummary(map_version, features, place_count)
+        with report_step("Finishing the search index"):
+            place_count = place_count_future.result()
+    with open_session(settings) as session, report_step("Activating the map"):
+        analyse_map_tables(session)
+        activate_map_version(session, map_version)
+    map_version.is_active = True
+    return ImportSummary(map_version, graph, features, place_count)
 
 
 def analyse_map_tables(session: Session) -> None:
@@ -100,8 +105,7 @@ def analyse_map_tables(session: Session) -> None:
 
 def activate_map_version(session: Session, map_version: MapVersion) -> None:
     session.execute(update(MapVersion).where(MapVersion.is_active).values(is_active=False))
-    session.add(map_version)
-    map_version.is_active = True
+    session.execute(update(MapVersion).filter_by(id=map_version.id).values(is_active=True))
     publish_to_everyone(session, MapVersionChanged(data_version=map_version.data_version))
 
 

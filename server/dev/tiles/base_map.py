@@ -25,6 +25,7 @@ from dev.tiles.classification import (
     classify_area,
     classify_label,
     classify_line,
+    classify_place,
 )
 
 
@@ -62,7 +63,7 @@ def read_features(osm_path: Path) -> Iterator[tuple[list[TileFeature], str | Non
     for entity in osmium.FileProcessor(osm_path).with_areas(key_filter).with_filter(key_filter):
         tags = dict(entity.tags)
         if isinstance(entity, Node):
-            yield list(classify_label(tags)), encode_node(entity)
+            yield [*classify_place(tags), *classify_label(tags)], encode_node(entity)
         elif isinstance(entity, Area):
             yield [*classify_area(tags), *classify_label(tags)], encode_area(entity)
         elif isinstance(entity, Way):

@@ -111,22 +111,24 @@ def classify_area(tags: Tags) -> Iterator[TileFeature]:
 def classify_label(tags: Tags) -> Iterator[TileFeature]:
     """Yield the point labels of a node or an area."""
     if "addr:housenumber" in tags:
-        yield TileFeature("housenum_label", MAX_ZOOM, {"house_num": tags["addr:housenumber"]})
+        house_number = tags["addr:housenumber"].replace(";", ", ")
+        yield TileFeature("housenum_label", MAX_ZOOM, {"house_num": house_number})
     category = next((tags[key] for key in POINT_OF_INTEREST_KEYS if key in tags), None)
-    if category is None or "name" not in tags:
-        return
-    if category in PLACE_CLASSES:
-        place_class, min_zoom = PLACE_CLASSES[category]
-        place = {"class": place_class, "type": category, "symbolrank": min_zoom}
-        yield TileFeature("place_label", min_zoom, {"name": tags["name"], **place})
-    else:
+    if category and category not in PLACE_CLASSES and "name" in tags:
         filter_rank = FILTER_RANKS.get(category, LOWEST_FILTER_RANK)
+        min_zoom = LANDMARK_MIN_ZOOM if filter_rank == 1 else MAX_ZOOM
         properties = {
             "name": tags["name"],
             "class": "park_like" if category in PARK_VALUES else "general",
             "maki": ICONS.get(category, "marker"),
             "filterrank": filter_rank,
         }
-        yield TileFeature(
-            "poi_label", LANDMARK_MIN_ZOOM if filter_rank == 1 else MAX_ZOOM, properties
-        )
+        yield TileFeature("poi_label", min_zoom, properties)
+
+
+def classify_place(tags: Tags) -> Iterator[TileFeature]:
+    """Yield the label of a settlement's node. Its boundary would only repeat the name."""
+    if tags.get("place") in PLACE_CLASSES and "name" in tags:
+        place_class, min_zoom = PLACE_CLASSES[tags["place"]]
+        properties = {"class": place_class, "type": tags["place"], "symbolrank": min_zoom}
+        yield TileFeature("place_label", min_zoom, {"name": tags["name"], **properties})

@@ -98,6 +98,12 @@ def test_requests_see_one_whole_map_at_every_step(
     assert responses == {("Old Street",), ("New Street",)}
 
 
+def test_large_file_is_indexed_in_subprocess(settings, street_path, monkeypatch):
+    monkeypatch.setattr("clearway.map_import.search_index.SUBPROCESS_MIN_FILE_BYTES", 0)
+
+    assert import_map(settings, street_path).place_count == 1
+
+
 def test_concurrent_import_is_refused(settings, street_path):
     with hold_import_lock(settings), pytest.raises(ImportInProgressError):
         import_map(settings, street_path)
