@@ -29,6 +29,7 @@ export class PreviewServices implements Services {
     apiUrl: `http://localhost:${apiPort}`,
     appVersion: 'preview',
     deviceName: 'Browser preview',
+    ssoRedirectUri: `${location.origin}/sso.html`,
   };
   readonly network = new FakeNetwork();
   readonly httpClient = this.network.createHttpClient(axios.getAdapter('xhr'));

@@ -63,7 +63,7 @@ export class InMemoryServer {
       throw new CanceledError();
     }
     const response: AxiosResponse = { config, status, statusText: '', headers, data: body };
-    if (status >= 400) {
+    if (config.validateStatus?.(status) === false) {
       throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
     return response;

@@ -27,7 +27,12 @@ const nodeCrypto: CryptoService = {
 /** The stand-ins of one Jest test, with their concrete types. */
 export class TestServices implements Services {
   readonly server = new InMemoryServer();
-  readonly config = { apiUrl: TEST_API_URL, appVersion: '1.0.0', deviceName: 'Test phone' };
+  readonly config = {
+    apiUrl: TEST_API_URL,
+    appVersion: '1.0.0',
+    deviceName: 'Test phone',
+    ssoRedirectUri: 'uk.clearway.app://sso',
+  };
   readonly network = new FakeNetwork();
   readonly httpClient = this.network.createHttpClient(this.server.sendRequest);
   readonly openSocket = this.network.wrapOpenSocket(this.server.openSocket);

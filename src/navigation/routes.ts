@@ -11,7 +11,13 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
+  EmailSignIn: undefined;
+  EmailCode: { email: string };
+  WorkSignIn: { email: string } | undefined;
+  SsoResult: undefined;
+  Loading: undefined;
   Paywall: undefined;
+  PaywallAccount: undefined;
   VehicleSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   VehicleProfiles: undefined;
@@ -19,6 +25,7 @@ export type RootStackParamList = {
   DestinationPreview: { place: Place };
   Guidance: undefined;
   AddRegion: undefined;
+  Licences: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

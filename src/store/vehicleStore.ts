@@ -38,6 +38,10 @@ export function useActiveVehicle(): Vehicle | undefined {
   return useVehicleStore(selectActiveVehicle);
 }
 
+export function findVehicle(vehicleId: string): Vehicle | undefined {
+  return useVehicleStore.getState().vehicles.find(({ id }) => id === vehicleId);
+}
+
 export function activateVehicle(vehicleId: string): void {
   useVehicleStore.setState(({ editCount }) => ({
     activeVehicleId: vehicleId,

@@ -1,4 +1,5 @@
 import { HttpStatusCode, isAxiosError, isCancel } from 'axios';
+import { captureError } from '../services/services';
 import type { ErrorResponse } from './generated';
 
 export function getErrorStatus(error: unknown): HttpStatusCode | undefined {
@@ -20,4 +21,11 @@ export function isConnectionError(error: unknown): boolean {
   }
   const status = getErrorStatus(error);
   return status === undefined || status >= HttpStatusCode.InternalServerError;
+}
+
+/** Reports `error` unless it is a failed or cancelled request, which is routine on a phone. */
+export function captureUnexpectedError(error: unknown): void {
+  if (!isAxiosError(error)) {
+    captureError(error);
+  }
 }

@@ -1,6 +1,5 @@
-import { isAxiosError } from 'axios';
 import { watchReconnection } from '../../store/networkStore';
-import { captureError } from '../services/services';
+import { captureUnexpectedError } from './errors';
 
 export const SYNC_RETRY_DELAY_MS = 30_000;
 
@@ -22,9 +21,7 @@ export function startSyncLoop(syncTask: (signal: AbortSignal) => Promise<void>):
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleFailure(error: unknown): void {
-    if (!isAxiosError(error)) {
-      captureError(error);
-    }
+    captureUnexpectedError(error);
     if (!signal.aborted) {
       retryTimer = setTimeout(requestSync, SYNC_RETRY_DELAY_MS);
     }

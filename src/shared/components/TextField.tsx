@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fonts, radii, sizes, spacing, typography } from '../constants/theme';
+import { colors, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { inputStyles } from './inputStyles';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -36,9 +37,11 @@ export function TextField({
           onBlur?.();
         }}
         style={[
+          inputStyles.frame,
+          inputStyles.text,
           styles.input,
-          isFocused && styles.focused,
-          error !== undefined && styles.invalid,
+          isFocused && inputStyles.focused,
+          error !== undefined && inputStyles.invalid,
           style,
         ]}
       />
@@ -49,17 +52,5 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  input: {
-    minHeight: sizes.drivingTouchTarget,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    color: colors.text,
-    fontFamily: fonts.semiBold,
-    fontSize: typography.emphasis.fontSize,
-  },
-  focused: { borderColor: colors.accent },
-  invalid: { borderColor: colors.danger },
+  input: { paddingHorizontal: spacing.lg },
 });

@@ -6,6 +6,8 @@ export interface AppConfig {
   appVersion: string;
   /** Identifies this phone in the administrator's list of devices. */
   deviceName: string;
+  /** The deep link that ends a work sign-in, as listed in the server's SSO_REDIRECT_URIS. */
+  ssoRedirectUri: string;
 }
 
 export type ShareOutcome = 'shared' | 'cancelled';

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import Svg, { G, Path, Rect } from 'react-native-svg';
+import { colors } from '../constants/theme';
+
+/** The logo, which the app icon follows: a heading arrow that leaves a C through its gap. */
+export function BrandMark({ size }: { size: number }): ReactElement {
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
+      <Rect width={64} height={64} rx={15} fill={colors.accent} />
+      <G transform="translate(31 32.5) rotate(-22)">
+        <Path
+          d="M10.6 -14A17.5 17.5 0 1 0 10.6 14"
+          fill="none"
+          stroke={colors.background}
+          strokeWidth={8}
+          strokeLinecap="round"
+        />
+        <Path
+          d="M22 0L-3.5 8L1 0L-3.5 -8Z"
+          fill={colors.text}
+          stroke={colors.text}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+      </G>
+    </Svg>
+  );
+}
