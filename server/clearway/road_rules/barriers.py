@@ -18,7 +18,7 @@ from clearway.road_rules.roads import (
     Tags,
     get_value,
     is_affirmed,
-    split_values,
+    parse_types,
 )
 
 
@@ -57,8 +57,8 @@ def classify_barrier(tags: Tags, direction: Direction) -> Barrier:
     if is_affirmed(tags, "impassable") or get_value(tags, "smoothness") == "impassable":
         return Barrier.OBSTACLE
     barriers = (
-        classify_barrier_type(barrier_type.removesuffix("s"), tags, direction)
-        for barrier_type in split_values(get_value(tags, "barrier"))
+        classify_barrier_type(barrier_type, tags, direction)
+        for barrier_type in parse_types(get_value(tags, "barrier"))
     )
     return max(barriers, default=Barrier.NONE)
 

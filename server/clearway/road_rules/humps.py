@@ -1,6 +1,6 @@
 """Traffic calming that a patient feels."""
 
-from clearway.road_rules.roads import Tags, get_value, split_values
+from clearway.road_rules.roads import Tags, get_value, parse_types
 
 HUMP_SPACING_M = 80
 HUMP_TYPES = frozenset(
@@ -12,11 +12,5 @@ LEVEL_TYPES = frozenset(
 )
 
 
-def parse_calming_types(value: str) -> set[str]:
-    """Return the items of `value` in their standard spelling: "speed_humps" gives "hump"."""
-    items = (item.replace(" ", "_") for item in split_values(value))
-    return {item.removeprefix("speed_").removesuffix("s") for item in items}
-
-
 def is_hump(tags: Tags) -> bool:
-    return not HUMP_TYPES.isdisjoint(parse_calming_types(get_value(tags, "traffic_calming")))
+    return not HUMP_TYPES.isdisjoint(parse_types(get_value(tags, "traffic_calming")))

@@ -36,6 +36,7 @@ class RoadClass(IntEnum):
     MOTORWAY = 12
 
 
+MINOR_ROAD_CLASSES = frozenset({RoadClass.PEDESTRIAN, RoadClass.TRACK, RoadClass.SERVICE})
 ROAD_CLASS_BY_HIGHWAY = {
     **{road_class.name.lower(): road_class for road_class in RoadClass},
     **{f"{road_class.name.lower()}_link": road_class for road_class in RoadClass},
@@ -53,6 +54,12 @@ def get_value(tags: Tags, *keys: str) -> str:
 
 def split_values(value: str) -> list[str]:
     return [item for item in re.split(r"\s*[;,]\s*", value) if item]
+
+
+def parse_types(value: str) -> set[str]:
+    """Return the items of `value` in their standard spelling: "speed humps" gives "hump"."""
+    items = (item.replace(" ", "_").removeprefix("speed_") for item in split_values(value))
+    return {item if item == "yes" else item.removesuffix("s") for item in items}
 
 
 def is_affirmed(tags: Tags, key: str) -> bool:

@@ -4,11 +4,11 @@ from clearway.road_rules.access import PUBLIC_ACCESS_KEYS, Access, parse_access
 from clearway.road_rules.barriers import GATE_TYPES, OBSTACLE_TYPES, OPEN_TYPES
 from clearway.road_rules.conditions import parse_clauses
 from clearway.road_rules.dimensions import get_limit_dimension
-from clearway.road_rules.humps import HUMP_TYPES, LEVEL_TYPES, parse_calming_types
+from clearway.road_rules.humps import HUMP_TYPES, LEVEL_TYPES
 from clearway.road_rules.measures import parse_limit
 from clearway.road_rules.one_way import ONE_WAY_KEYS, PERMITTED_DIRECTIONS_BY_VALUE
 from clearway.road_rules.restrictions import Dimension
-from clearway.road_rules.roads import Direction, Tags, get_value, split_values
+from clearway.road_rules.roads import Direction, Tags, get_value, parse_types
 from clearway.road_rules.speeds import UNSTATED_LIMITS, parse_speed_limit_kph
 from clearway.road_rules.turn_restrictions import (
     RESTRICTION_KEYS,
@@ -45,9 +45,9 @@ def is_value_known(key: str, value: str) -> bool:
     if key in RESTRICTION_KEYS:
         return value in UNRESTRICTED_VALUES or VALUE_PATTERN.fullmatch(value) is not None
     if key == "barrier":
-        return all(item.removesuffix("s") in BARRIER_TYPES for item in split_values(value))
+        return parse_types(value) <= BARRIER_TYPES
     if key == "traffic_calming":
-        return parse_calming_types(value) <= HUMP_TYPES | LEVEL_TYPES
+        return parse_types(value) <= HUMP_TYPES | LEVEL_TYPES
     if key == "maxspeed":
         return value in UNSTATED_LIMITS or parse_speed_limit_kph(value) is not None
     dimension = Dimension.WIDTH_CM if key == "width" else get_limit_dimension(key)

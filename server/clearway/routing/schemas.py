@@ -49,7 +49,7 @@ class RouteRequest(ApiModel):
     avoid_traffic: bool = False
     depart_at: Annotated[datetime, AfterValidator(check_departure_year)] | None = None
     """Defaults to now. A value without a UTC offset is in the map's time zone."""
-    blocked_positions: Annotated[list[Position], Field(max_length=MAX_BLOCKED_POSITION_COUNT)] = []
+    blocked_positions: list[Position] = Field(default=[], max_length=MAX_BLOCKED_POSITION_COUNT)
     """Points on roads that the route must not pass, in either direction."""
 
 
@@ -139,6 +139,7 @@ class Route(ApiModel):
     avoid_traffic: bool
     distance_m: int
     duration_s: int
+    """Where a restriction cuts the route short, this includes the shortfall at walking pace."""
     eta_at: datetime
     polyline: str
     """Encoded at precision 6 and not simplified. It has at least two points."""

@@ -1,0 +1,145 @@
+"""Planning of one route: where it starts, where it ends, and which way it goes."""
+
+from collections.abc import Iterator
+from itertools import chain
+from typing import NamedTuple
+
+import numpy as np
+
+from clearway.routing.errors import NoRouteError
+from clearway.routing.graph import Span
+from clearway.routing.graph_format import DS_PER_S, EdgeFlag
+from clearway.routing.paths import Path, PathSearch, SearchContext, Start
+from clearway.routing.projection import Snap
+from clearway.routing.schemas import RouteRequest
+from clearway.routing.snapping import rank_destinations, rank_origins
+from clearway.routing.traffic_overrides import NO_OVERRIDES
+
+HUMP_PENALTY_DS = 250
+HUMPLESS_ALLOWANCE_PERCENT = 20
+WALKING_SPEED_DM_PER_S = 14
+
+U_TURN_LEAD_DM = 300
+SHORT_LEAD_PENALTY_DS_PER_DM = 1
+NARROW_U_TURN_PENALTY_DS = 3000
+
+
+class Endpoint(NamedTuple):
+    snaps: list[Snap]
+    """Those at one point whose edges admit the vehicle."""
+    shortfall_dm: int
+    """How much further from the requested position the point is than the best one."""
+
+
+class Plan(NamedTuple):
+    path: Path
+    origin: Endpoint
+    destination: Endpoint
+
+    @property
+    def duration_s(self) -> int:
+        """A shortfall counts at walking pace, or a route that stops short would look faster."""
+        shortfall_dm = self.origin.shortfall_dm + self.destination.shortfall_dm
+        duration_ds = self.path.duration_ds + shortfall_dm * DS_PER_S // WALKING_SPEED_DM_PER_S
+        return (duration_ds + DS_PER_S // 2) // DS_PER_S
+
+
+def plan_route(context: SearchContext, request: RouteRequest) -> Plan:
+    """Return the route to the best-ranked point near the destination that the vehicle can reach."""
+    origin = select_origin(context, request)
+    starts = list_starts(context, origin, request)
+    cut_off_edges: set[int] = set()
+    is_reachable = None
+
+    destinations = rank_destinations(context.graph, request.destination)
+    for destination in select_usable_points(context, destinations):
+        ends = [
+            Span(snap.edge, 0, snap.offset_dm)
+            for snap in destination.snaps
+            if snap.edge not in cut_off_edges and (is_reachable is None or is_reachable[snap.edge])
+        ]
+        if not ends:
+            continue
+        search = PathSearch(context, starts, ends)
+        if path := search.find_path():
+            path = avoid_humps(search, path) if request.patient_mode else path
+            return Plan(path, origin, destination)
+        if not search.approach.is_open:
+            cut_off_edges.update(search.approach.edges.tolist())
+            cut_off_edges.difference_update(start.span.edge for start in starts)
+        elif is_reachable is None:
+            # That search flooded the graph. One more traversal prevents any further such search.
+            is_reachable = np.zeros(len(context.graph.arrays.edges), np.bool_)
+            is_reachable[search.list_reachable_edges()] = True
+    raise NoRouteError("No road near destination can be reached from origin with this profile")
+
+
+def avoid_humps(search: PathSearch, fastest: Path) -> Path:
+    if fastest.hump_count == 0:
+        return fastest
+    max_cost = fastest.cost + fastest.duration_ds * HUMPLESS_ALLOWANCE_PERCENT // 100
+    humpless = search.with_hump_penalty(max_cost + 1).find_path(max_cost)
+    return humpless or search.with_hump_penalty(HUMP_PENALTY_DS).find_path() or fastest
+
+
+def admits_vehicle(context: SearchContext, rule: int) -> bool:
+    return not context.costing.rule_effects.item(rule) & context.costing.forbidden_effects
+
+
+def select_usable_points(
+    context: SearchContext, ranked_points: Iterator[list[Snap]]
+) -> Iterator[Endpoint]:
+    best_point = next(ranked_points)
+    for point in chain([best_point], ranked_points):
+        if snaps := [snap for snap in point if admits_vehicle(context, snap.rule)]:
+            yield Endpoint(snaps, max(point[0].distance_dm - best_point[0].distance_dm, 0))
+
+
+def select_origin(context: SearchContext, request: RouteRequest) -> Endpoint:
+    origins = select_usable_points(context, rank_origins(context.graph, request.origin))
+    origin = next(origins, None)
+    if origin is None:
+        raise NoRouteError("No road near origin admits this profile")
+    if is_on_main_network(origin) or not is_enclosed(context, origin, request):
+        return origin
+    # The vehicle got in, so the crew knows a way out that the map does not, such as a key.
+    return next(filter(is_on_main_network, origins), origin)
+
+
+def is_on_main_network(point: Endpoint) -> bool:
+    return any(snap.flags & EdgeFlag.MAIN_NETWORK for snap in point.snaps)
+
+
+def is_enclosed(context: SearchContext, origin: Endpoint, request: RouteRequest) -> bool:
+    """Return whether, closures aside, `origin` leads to neither the network nor the destination."""
+    open_context = context._replace(costing=context.costing._replace(overrides=NO_OVERRIDES))
+    search = PathSearch(open_context, list_starts(context, origin, request), [])
+    reachable_edges = search.list_reachable_edges(EdgeFlag.MAIN_NETWORK.value)
+    if context.graph.arrays.edges["flags"].item(reachable_edges[-1]) & EdgeFlag.MAIN_NETWORK:
+        return False
+    destination_snaps = next(rank_destinations(context.graph, request.destination))
+    return not any(snap.edge in reachable_edges for snap in destination_snaps)
+
+
+def list_starts(context: SearchContext, origin: Endpoint, request: RouteRequest) -> list[Start]:
+    starts = [Start(Span(snap.edge, snap.offset_dm, snap.length_dm)) for snap in origin.snaps]
+    if request.origin.heading_deg is not None:
+        starts += [start for snap in origin.snaps for start in list_u_turn_starts(context, snap)]
+    return starts
+
+
+def list_u_turn_starts(context: SearchContext, snap: Snap) -> Iterator[Start]:
+    """Yield a turn in the road a little ahead and, in case that is blocked, one on the spot."""
+    arrays = context.graph.arrays
+    opposite_edge = arrays.edge_details["opposite_edge"].item(snap.edge)
+    if opposite_edge < 0 or not admits_vehicle(context, arrays.edges["rule"].item(opposite_edge)):
+        return
+    narrow_penalty_ds = NARROW_U_TURN_PENALTY_DS if snap.flags & EdgeFlag.NARROW else 0
+    for lead_dm in (min(U_TURN_LEAD_DM, (snap.length_dm - snap.offset_dm) // 2), 0):
+        turn_offset_dm = snap.offset_dm + lead_dm
+        yield Start(
+            Span(opposite_edge, snap.length_dm - turn_offset_dm, snap.length_dm),
+            lead=Span(snap.edge, snap.offset_dm, turn_offset_dm),
+            penalty_ds=(U_TURN_LEAD_DM - lead_dm) * SHORT_LEAD_PENALTY_DS_PER_DM
+            + narrow_penalty_ds,
+        )
