@@ -11,7 +11,7 @@ import {
 } from '../../src/shared/services/mapView';
 import { useNetworkStore } from '../../src/store/networkStore';
 
-const FAKE_ELEMENTS: MapElements = {
+export const FAKE_MAP_ELEMENTS: MapElements = {
   Camera: props => <View testID="map-camera" {...props} />,
   Shape: props => <View testID={`map-shape-${props.id}`} {...props} />,
   Marker: props => <View testID="map-marker" {...props} />,
@@ -35,7 +35,7 @@ export function FakeMapView({ children, ...props }: MapViewProps): ReactElement 
 
   return (
     <View testID="map" {...props}>
-      <MapElementsContext value={FAKE_ELEMENTS}>{children}</MapElementsContext>
+      <MapElementsContext value={FAKE_MAP_ELEMENTS}>{children}</MapElementsContext>
     </View>
   );
 }

@@ -1,10 +1,4 @@
-import type {
-  CameraStop,
-  CircleLayerStyle,
-  FillLayerStyle,
-  LineLayerStyle,
-  MapState,
-} from '@rnmapbox/maps';
+import type { CameraStop, CircleLayerStyle, FillLayerStyle, LineLayerStyle } from '@rnmapbox/maps';
 import {
   createGroundSizeExpression,
   createLineWidthExpression,
@@ -48,8 +42,13 @@ export function toCameraStop(target: CameraTarget): CameraStop {
   };
 }
 
-/** Returns null if `bounds` is missing: Android omits it when it cannot compute it. */
-export function toViewport({ bounds, zoom }: MapState['properties']): MapViewport | null {
+interface CameraState {
+  /** Android omits the bounds when it cannot compute them, despite the library's type. */
+  bounds?: { sw: number[]; ne: number[] };
+  zoom: number;
+}
+
+export function toViewport({ bounds, zoom }: CameraState): MapViewport | null {
   return bounds && isLonLat(bounds.sw) && isLonLat(bounds.ne)
     ? { bounds: [bounds.sw[0], bounds.sw[1], bounds.ne[0], bounds.ne[1]], zoom }
     : null;
@@ -80,7 +79,7 @@ export function toAccuracyStyle({
   position,
   accuracyM,
   accuracyColor,
-}: PuckProps): CircleLayerStyle {
+}: Omit<PuckProps, 'headingDeg' | 'imageName'>): CircleLayerStyle {
   return {
     circleRadius: createGroundSizeExpression(accuracyM, position.lat),
     circlePitchAlignment: 'map',

@@ -3,7 +3,7 @@ import type { Position } from '../../../shared/api/generated';
 import { captureError } from '../../../shared/services/services';
 import { getCell, getCellBox } from '../utils/gridCells';
 import { loadRoads } from './loadRoads';
-import { RoadNetwork } from './roadNetwork';
+import { RoadNetwork } from './RoadNetwork';
 
 /** About 130 m: one cell's network holds every road that a fix in the cell can match. */
 const CELL_MARGIN_FRACTION = 0.12;

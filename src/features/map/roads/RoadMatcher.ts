@@ -1,7 +1,7 @@
 import type { PositionFix } from '../../../shared/services/positioning';
 import { getDistanceM } from '../../../shared/utils/geo';
 import { advanceHypotheses, isSameRoad, type Hypothesis } from './hypotheses';
-import type { Road, RoadNetwork } from './roadNetwork';
+import type { Road, RoadNetwork } from './RoadNetwork';
 
 /** A less accurate fix could be on any of several roads, and a wrong name is worse than none. */
 const MAX_MATCHABLE_ACCURACY_M = 100;

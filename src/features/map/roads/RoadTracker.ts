@@ -13,7 +13,7 @@ const PREFETCH_OFFSETS = [
   { angleDeg: 70, distanceM: 200 },
 ];
 
-type RoadState = Pick<PositionState, 'road' | 'roadDataStatus'>;
+export type RoadState = Pick<PositionState, 'road' | 'roadDataStatus'>;
 
 /** Names the road under the vehicle from cached geometry, with no request per fix. */
 export class RoadTracker {

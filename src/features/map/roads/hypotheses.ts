@@ -3,9 +3,9 @@
  * negative log-likelihoods, so they add up and the lowest is the most likely.
  */
 import type { PositionFix } from '../../../shared/services/positioning';
-import { getHeadingDeltaDeg, toLonLat, type LonLat } from '../../../shared/utils/geo';
+import { getHeadingDeltaDeg, toLonLat } from '../../../shared/utils/geo';
 import { getCourseDeg } from '../position/fixRules';
-import type { Road, RoadNetwork, RoadSegment } from './roadNetwork';
+import type { Road, RoadNetwork, RoadSegment } from './RoadNetwork';
 
 const MAX_HYPOTHESIS_COUNT = 16;
 
@@ -76,7 +76,13 @@ export function isSameRoad(first: Road, second: Road): boolean {
  * puts it, which may be before the segment's start or beyond its end.
  */
 function predictMoves(origin: Hypothesis, { network, fix, travelM }: Observation): Hypothesis[] {
-  const predictions = new Map([[origin.segment, { ...origin, offsetM: origin.offsetM + travelM }]]);
+  const predictions = new Map<RoadSegment, Hypothesis>();
+  const originSegment = network.findSegment(origin.segment) ?? origin.segment;
+  predictions.set(originSegment, {
+    segment: originSegment,
+    offsetM: origin.offsetM + travelM,
+    cost: origin.cost,
+  });
   // A Map's iterator also visits the entries added meanwhile, which makes this breadth-first.
   for (const { segment, offsetM, cost } of predictions.values()) {
     const nextOffsetM = offsetM - segment.lengthM;
@@ -102,7 +108,7 @@ function correctPrediction(prediction: Hypothesis, observation: Observation): Hy
   const blendedOffsetM =
     fixWeight * projectFix(segment, observation) + (1 - fixWeight) * prediction.offsetM;
   const offsetM = Math.min(Math.max(blendedOffsetM, 0), segment.lengthM);
-  const point: LonLat = network.ruler.destination(segment.start, offsetM, segment.bearingDeg);
+  const point = network.ruler.destination(segment.start, offsetM, segment.bearingDeg);
   const cost =
     prediction.cost +
     getGaussianCost(offsetM - prediction.offsetM, TRAVEL_SIGMA_M) +

@@ -23,6 +23,11 @@ export interface RoadSegment {
   isAgainstOneWay: boolean;
 }
 
+interface RoadNode {
+  point: LonLat;
+  key: string;
+}
+
 export class RoadNetwork {
   readonly ruler: CheapRuler;
   private readonly roads: { bounds: BoundingBox; segments: RoadSegment[] }[] = [];
@@ -38,6 +43,13 @@ export class RoadNetwork {
   getNextSegments(segment: RoadSegment): RoadSegment[] {
     const nextSegments = this.segmentsByStartNode.get(segment.endNodeKey) ?? [];
     return nextSegments.filter(next => next.endNodeKey !== segment.startNodeKey);
+  }
+
+  /** Returns this network's copy of a segment that may come from another network. */
+  findSegment({ startNodeKey, endNodeKey }: RoadSegment): RoadSegment | undefined {
+    return this.segmentsByStartNode
+      .get(startNodeKey)
+      ?.find(segment => segment.endNodeKey === endNodeKey);
   }
 
   findSegmentsNear(point: LonLat, radiusM: number): RoadSegment[] {
@@ -85,11 +97,6 @@ export class RoadNetwork {
     this.segmentsByStartNode.set(start.key, [...siblings, segment]);
     return segment;
   }
-}
-
-interface RoadNode {
-  point: LonLat;
-  key: string;
 }
 
 function doBoundsOverlap(first: BoundingBox, second: BoundingBox): boolean {
