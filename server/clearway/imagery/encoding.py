@@ -53,7 +53,7 @@ def decode_photo(content: bytes) -> tuple[Image.Image, CaptureDetails]:
             "It is not a JPEG, PNG or WebP picture. Export HEIC and RAW photos as JPEG."
         ) from error
     # Pillow's PNG and EXIF parsers do not raise OSError for all malformed data.
-    except (OSError, KeyError, SyntaxError, ValueError) as error:
+    except (OSError, LookupError, SyntaxError, TypeError, ValueError) as error:
         raise RejectedPhotoError("It is damaged or incomplete. Copy it again.") from error
 
 

@@ -29,9 +29,9 @@ class TrafficEntry(Base):
     # For the console's list, e.g. "240 m, northbound".
     extent_label: Mapped[str | None]
     note: Mapped[str | None]
-    from_node_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), deferred_group="segments")
-    to_node_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger), deferred_group="segments")
-    speeds_kph: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), deferred_group="segments")
+    from_node_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger))
+    to_node_ids: Mapped[list[int]] = mapped_column(ARRAY(BigInteger))
+    speeds_kph: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
     ends_at: Mapped[datetime]
 
     @property

@@ -30,14 +30,17 @@ def select_traffic_revision(organisation_id: UUID | None) -> Select[str]:
     return select(func.coalesce(entry_ids, "")).where(is_current_entry(organisation_id))
 
 
-def list_current_entries(session: Session, organisation_id: UUID | None) -> list[TrafficEntry]:
-    query = select(TrafficEntry).where(is_current_entry(organisation_id))
-    return list(session.scalars(query.order_by(TrafficEntry.ends_at, TrafficEntry.id)))
+def select_current_entries(organisation_id: UUID | None) -> Select[TrafficEntry]:
+    return (
+        select(TrafficEntry)
+        .where(is_current_entry(organisation_id))
+        .order_by(TrafficEntry.ends_at, TrafficEntry.id)
+    )
 
 
 def list_segment_speeds(session: Session, organisation_id: UUID | None) -> list[SegmentSpeed]:
     return [
         segment_speed
-        for entry in list_current_entries(session, organisation_id)
+        for entry in session.scalars(select_current_entries(organisation_id))
         for segment_speed in entry.segment_speeds
     ]
