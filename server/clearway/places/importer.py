@@ -1,6 +1,5 @@
 """Building of the search index. Features stream to PostgreSQL, which does the spatial work."""
 
-from collections.abc import Iterable, Sequence
 from pathlib import Path
 
 from sqlalchemy import func, select, text

@@ -1,6 +1,6 @@
 """A stream of the searchable features of an OpenStreetMap file."""
 
-from collections.abc import Container, Iterator
+from collections.abc import Iterator
 from itertools import islice, pairwise
 from pathlib import Path
 
@@ -31,7 +31,7 @@ OTHER_KEYS = ("ref", "entrance", "emergency", "addr:interpolation")
 INHERITED_KEYS = ("addr:street", "addr:place", "addr:suburb", "addr:city")
 
 
-def is_interpolation_line(tags: Container[str]) -> bool:
+def is_interpolation_line(tags: Tags) -> bool:
     """On an object with its own house number, the tag only qualifies that number's range."""
     return "addr:interpolation" in tags and "addr:housenumber" not in tags
 
@@ -65,7 +65,7 @@ class FeatureReader:
         """Note the objects that interpolation lines and associatedStreet relations refer to."""
         processor = osmium.FileProcessor(self.osm_path, osmium.osm.WAY | osmium.osm.RELATION)
         for parent in processor.with_filter(KeyFilter("addr:interpolation", "type")):
-            if isinstance(parent, Way) and is_interpolation_line(parent.tags):
+            if isinstance(parent, Way) and is_interpolation_line(dict(parent.tags)):
                 self.interpolation_tags.update((node.ref, {}) for node in parent.nodes)
             elif isinstance(parent, Relation) and parent.tags.get("type") == "associatedStreet":
                 for member in parent.members:

@@ -119,9 +119,9 @@ class Ranker:
 
     def identifies_place(self, name: NameMatch, place: Candidate) -> bool:
         """Half a postcode does not, nor do only the generic words or the numbers of a name."""
+        words = [self.query.words[index] for index in name.word_indexes]
         if name.completeness == 1:
-            return True
-        words = (self.query.words[index] for index in name.word_indexes)
+            return len(words) == len(self.query.words) or not all(map(str.isdigit, words))
         return place.category != POSTCODE and any(map(is_specific_word, words))
 
     def score_place(self, place: Candidate) -> Match | None:

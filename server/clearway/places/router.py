@@ -1,10 +1,13 @@
+from datetime import datetime
+
 from fastapi import APIRouter
 
 from clearway.auth.dependencies import EntitledUser
 from clearway.auth.trip_tokens import EntitledUserOrTrip
-from clearway.dependencies import DatabaseSession
-from clearway.places.nearby import get_nearest_address
+from clearway.dependencies import AppSettings, DatabaseSession
+from clearway.places.nearby import get_nearest_address, list_emergency_hospitals
 from clearway.places.schemas import (
+    HospitalResult,
     NearestAddressResponse,
     NearestHospitalsRequest,
     NearestHospitalsResponse,
@@ -12,6 +15,8 @@ from clearway.places.schemas import (
     PlaceSearchResponse,
 )
 from clearway.places.search import run_search
+from clearway.routing.dependencies import ActiveGraph
+from clearway.routing.driving_times import compute_driving_times
 from clearway.schemas import Position
 
 router = APIRouter(prefix="/places", tags=["places"])
@@ -35,7 +40,20 @@ def find_nearest_address(
 
 @router.post("/nearest-hospitals")
 def find_nearest_hospitals(
-    request: NearestHospitalsRequest, _user: EntitledUser, session: DatabaseSession
+    request: NearestHospitalsRequest,
+    _user: EntitledUser,
+    session: DatabaseSession,
+    graph: ActiveGraph,
+    settings: AppSettings,
 ) -> NearestHospitalsResponse:
     """Return the nearest hospitals that are mapped with an A&E, quickest to reach first."""
-    raise NotImplementedError
+    places = list_emergency_hospitals(session, request.origin)
+    local_time = datetime.now(settings.map_time_zone)
+    times = compute_driving_times(graph, request.origin, places, local_time, request.profile)
+    hospitals = [
+        HospitalResult(**dict(place), duration_s=time.duration_s, distance_m=time.distance_m)
+        for place, time in zip(places, times, strict=True)
+        if time is not None
+    ]
+    hospitals.sort(key=lambda hospital: hospital.duration_s)
+    return NearestHospitalsResponse(hospitals=hospitals)

@@ -30,6 +30,15 @@ def list_single_edits(word: str) -> set[str]:
     return edits
 
 
+def list_splits(word: str) -> list[tuple[str, str]]:
+    """Return the pairs of words that give `word` if their space is dropped or mistyped."""
+    return [
+        (get_canonical_word(word[:index]), get_canonical_word(word[index + gap :]))
+        for index in range(2, len(word) - 1)
+        for gap in (0, 1)
+    ]
+
+
 def is_correctable(word: str) -> bool:
     return (
         word.isalpha()
@@ -46,12 +55,15 @@ def find_corrections(index: PlaceIndex, typed_words: list[str]) -> Corrections:
     words = list(filter(is_correctable, typed_words))[:MAX_CORRECTED_WORD_COUNT]
     edits_by_word = {word: list_single_edits(word) for word in words}
     all_edits = [edit for edits in edits_by_word.values() for edit in edits]
-    known_words = UNABBREVIATED_SYNONYMS.union(index.find_known_words(all_edits))
+    split_words = [part for word in words for pair in list_splits(word) for part in pair]
+    known_words = UNABBREVIATED_SYNONYMS.union(index.find_known_words(all_edits + split_words))
 
     corrections = {}
     for word, edits in edits_by_word.items():
         costs = dict.fromkeys(sorted(edits & known_words), SINGLE_EDIT_COST)
         if word not in known_words and len(word) >= MIN_TRIGRAM_WORD_LENGTH:
+            pairs = [pair for pair in list_splits(word) if known_words.issuperset(pair)]
+            costs |= dict.fromkeys(map("".join, pairs), SINGLE_EDIT_COST)
             costs = dict.fromkeys(index.find_similar_words(word), SIMILAR_WORD_COST) | costs
         corrections[word] = {
             get_canonical_word(spelling): cost
