@@ -6,6 +6,7 @@ import { createRandomSource, sampleNormal, type RandomSource } from './random';
 
 export const FIX_INTERVAL_MS = 1000;
 export const DEFAULT_ACCURACY_M = 8;
+const STOP_DURATION_S = 2;
 const COURSE_NOISE_DEG_PER_M = 0.75;
 const RELATIVE_SPEED_NOISE_PER_M = 0.005;
 
@@ -35,20 +36,20 @@ export function addNoise(fix: ExactFix, noiseM: number, getRandom: RandomSource)
   };
 }
 
-/** Returns one fix a second for a drive to the end of `route`, with timestamps from 0. */
+/** Returns one fix a second, from time 0, for a drive along `route` and a short stop at its end. */
 export function sampleDrive(
   route: Route,
   { speedMps, noiseM = 0, startDistanceM = 0, seed = 1 }: DriveOptions,
 ): DriveSample[] {
   const line = createRouteLine(route);
   const getRandom = createRandomSource(seed);
-  const sampleCount = Math.ceil((line.lengthM - startDistanceM) / speedMps) + 1;
-  return Array.from({ length: sampleCount }, (_, elapsedS) => {
+  const drivingTimeS = Math.ceil((line.lengthM - startDistanceM) / speedMps);
+  return Array.from({ length: drivingTimeS + STOP_DURATION_S + 1 }, (_, elapsedS) => {
     const trueDistanceM = Math.min(line.lengthM, startDistanceM + elapsedS * speedMps);
     const exactFix = {
       ...getPointAt(line, trueDistanceM),
       accuracyM: DEFAULT_ACCURACY_M,
-      speedMps,
+      speedMps: elapsedS <= drivingTimeS ? speedMps : 0,
       at: elapsedS * FIX_INTERVAL_MS,
     };
     return { fix: addNoise(exactFix, noiseM, getRandom), trueDistanceM };

@@ -23,7 +23,8 @@ const PROGRESS_ERROR_COST_PER_M = 0.5;
 
 /** The share of a progress error that one fix corrects. The rest is treated as noise. */
 const SMOOTHING_GAIN = 0.35;
-const MAX_SMOOTHED_ERROR_M = 30;
+const MAX_SMOOTHED_ERROR_M = 35;
+const MAX_SMOOTHED_COURSE_ERROR_DEG = 60;
 
 export interface RouteMatch {
   /** Progress along the route, smoothed with the vehicle's speed. */
@@ -35,22 +36,24 @@ export interface RouteMatch {
 
 /** Searches only near the current progress, so its cost does not depend on the route's length. */
 export function matchFixToRoute(state: GuidanceState, fix: PositionFix): RouteMatch {
-  const travelledM = getTravelledDistanceM(state, fix);
+  const predictedM = state.distanceM + getTravelledDistanceM(state, fix);
   const projection = projectOntoSegments(getNearbySegments(state, fix), fix, candidate =>
-    getMatchCostM(candidate, fix, state.distanceM + travelledM),
+    getMatchCostM(candidate, fix, predictedM),
   );
-  const courseErrorDeg = getCourseErrorDeg(projection, fix);
-  const predictedM = state.distanceM + travelledM * Math.cos((courseErrorDeg * Math.PI) / 180);
   const errorM = projection.distanceM - predictedM;
+  // The course check stops the prediction from taking a turn that the vehicle has missed.
   const isPredictionUsable =
-    state.lastFix !== null && !state.isEstimated && Math.abs(errorM) <= MAX_SMOOTHED_ERROR_M;
+    state.lastFix !== null &&
+    !state.isEstimated &&
+    Math.abs(errorM) <= MAX_SMOOTHED_ERROR_M &&
+    getCourseErrorDeg(getPointAt(state.line, predictedM), fix) <= MAX_SMOOTHED_COURSE_ERROR_DEG;
   const distanceM = isPredictionUsable
     ? predictedM + errorM * SMOOTHING_GAIN
     : projection.distanceM;
   return {
-    distanceM: Math.min(state.line.lengthM, Math.max(0, distanceM)),
+    distanceM: Math.min(state.line.lengthM, distanceM),
     offsetM: projection.offsetM,
-    courseErrorDeg,
+    courseErrorDeg: getCourseErrorDeg(projection, fix),
   };
 }
 
@@ -75,6 +78,6 @@ function getMatchCostM(candidate: Projection, fix: PositionFix, expectedDistance
   );
 }
 
-function getCourseErrorDeg({ headingDeg }: Projection, fix: PositionFix): number {
+function getCourseErrorDeg({ headingDeg }: { headingDeg: number }, fix: PositionFix): number {
   return Math.abs(getHeadingDeltaDeg(headingDeg, getCourseDeg(fix) ?? headingDeg));
 }
