@@ -7,6 +7,7 @@ from itertools import accumulate, pairwise
 import numpy as np
 from scipy.interpolate import CubicSpline
 from shapely import Polygon, affinity, box
+from shapely.geometry.base import BaseGeometry
 
 from dev.osm_document import Offset
 
@@ -44,5 +45,7 @@ def create_rectangle(centre: Offset, size_m: tuple[float, float], angle_deg: flo
     return affinity.translate(affinity.rotate(rectangle, angle_deg), *centre)
 
 
-def list_corners(polygon: Polygon) -> list[Offset]:
+def list_corners(polygon: BaseGeometry) -> list[Offset]:
+    if not isinstance(polygon, Polygon):
+        raise TypeError(f"polygon must be a single Polygon, not a {polygon.geom_type}")
     return [(x, y) for x, y in polygon.exterior.coords][:-1]

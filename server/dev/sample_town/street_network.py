@@ -8,7 +8,7 @@ import shapely
 from shapely import LineString, Point
 
 from dev.osm_document import Offset
-from dev.sample_town.geometry import create_curve, find_nearest
+from dev.sample_town.geometry import create_curve, find_nearest, list_corners
 from dev.sample_town.plan import Roundabout, StreetPlan, TownPlan
 
 SNAP_DISTANCE_M = 25
@@ -68,7 +68,7 @@ def create_roundabout(roundabout: Roundabout) -> Street:
     circle = Point(roundabout.centre).buffer(
         roundabout.radius_m, quad_segs=ROUNDABOUT_VERTEX_COUNT // 4
     )
-    clockwise_ring = shapely.orient_polygons(circle, exterior_cw=True).exterior
+    corners = list_corners(shapely.orient_polygons(circle, exterior_cw=True))
     tags = {"highway": roundabout.highway, "junction": "roundabout", "maxspeed": "30 mph"}
     plan = StreetPlan.model_construct(name=roundabout.name, path=[], tags=tags)
-    return Street(plan, [(x, y) for x, y in clockwise_ring.coords])
+    return Street(plan, [*corners, corners[0]])

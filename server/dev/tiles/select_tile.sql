@@ -10,7 +10,10 @@ visible AS (
 ),
 features AS (
     -- A name only fits along a road once its short ways are joined.
-    SELECT layer, properties, ST_LineMerge(ST_Collect(geometry), properties @> '{"oneway": "true"}') AS geometry
+    SELECT
+        layer,
+        properties,
+        ST_LineMerge(ST_Collect(geometry), properties @> '{"oneway": "true"}') AS geometry
     FROM visible
     WHERE ST_Dimension(geometry) = 1
     GROUP BY layer, properties
