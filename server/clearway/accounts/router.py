@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from clearway.accounts.schemas import Account
-from clearway.accounts.service import delete_user, lock_user
+from clearway.accounts.service import delete_user, get_user
 from clearway.auth.dependencies import CurrentUser
 from clearway.dependencies import DatabaseSession
 
@@ -12,7 +12,7 @@ router = APIRouter(tags=["accounts"])
 
 @router.get("/account")
 def get_account(user: CurrentUser, session: DatabaseSession) -> Account:
-    return Account.model_validate(lock_user(session, user.id))
+    return Account.model_validate(get_user(session, user.id))
 
 
 @router.delete("/account", status_code=HTTPStatus.NO_CONTENT)

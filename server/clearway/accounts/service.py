@@ -23,6 +23,13 @@ def find_user(session: Session, email: str) -> User | None:
     return session.scalar(select(User).filter_by(email=email))
 
 
+def get_user(session: Session, user_id: UUID) -> User:
+    user = session.get(User, user_id)
+    if user is None:
+        raise UnauthenticatedError("The account was deleted")
+    return user
+
+
 def lock_user(session: Session, user_id: UUID) -> User:
     """Return the user, serialising changes to the account until the transaction ends."""
     user = session.get(User, user_id, with_for_update={"key_share": True})
@@ -40,7 +47,7 @@ def lock_or_create_user(session: Session, email: str) -> User:
 
 def delete_user(session: Session, user_id: UUID) -> None:
     """Delete the account. Foreign keys cascade to everything that it owns."""
-    user = lock_user(session, user_id)
+    user = get_user(session, user_id)
     session.execute(delete(EmailCode).filter_by(email=user.email))
     session.execute(delete(SsoCode).filter_by(email=user.email))
     session.delete(user)

@@ -1,6 +1,8 @@
 """Single-use six-digit codes sent by email."""
 
+import asyncio
 import secrets
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, timedelta
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
@@ -21,8 +23,10 @@ CODE_DIGIT_COUNT = 6
 CODE_LIFETIME_MINUTES = 10
 MAX_ATTEMPT_COUNT = 5
 
-# OWASP's minimum Argon2id cost, so that a shift signing in together does not delay routing.
+# OWASP's minimum Argon2id cost, on threads of its own, so that a shift signing in together takes
+# bounded memory and none of the threads or connections that routing needs.
 code_hasher = PasswordHash([Argon2Hasher(time_cost=2, memory_cost=19 * 1024, parallelism=1)])
+hashing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="code_hashing")
 
 
 class CodeExpiredError(ClearwayError):
@@ -49,10 +53,19 @@ def create_code_message(settings: Settings, email: str, code: str) -> EmailMessa
     return message
 
 
-def store_email_code(session: Session, email: str, code: str) -> None:
-    """Store the hash of `code`, replacing any earlier code for `email`."""
+async def hash_email_code(code: str) -> str:
+    return await asyncio.wrap_future(hashing_executor.submit(code_hasher.hash, code))
+
+
+async def check_email_code(code: str, code_hash: str) -> None:
+    if not await asyncio.wrap_future(hashing_executor.submit(code_hasher.verify, code, code_hash)):
+        raise InvalidCodeError("The code does not match")
+
+
+def store_code_hash(session: Session, email: str, code_hash: str) -> None:
+    """Replace any earlier code for `email`."""
     values = {
-        "code_hash": code_hasher.hash(code),
+        "code_hash": code_hash,
         "attempt_count": 0,
         "expires_at": datetime.now(UTC) + timedelta(minutes=CODE_LIFETIME_MINUTES),
     }
@@ -60,8 +73,8 @@ def store_email_code(session: Session, email: str, code: str) -> None:
     session.execute(statement.on_conflict_do_update(index_elements=["email"], set_=values))
 
 
-def redeem_email_code(session: Session, email: str, code: str) -> None:
-    """Consume the code of `email`, or raise if `code` is not it."""
+def count_code_attempt(session: Session, email: str) -> str:
+    """Use one attempt at the code of `email`, and return the hash to check the attempt against."""
     code_hash = session.scalar(
         update(EmailCode)
         .where(
@@ -72,13 +85,12 @@ def redeem_email_code(session: Session, email: str, code: str) -> None:
         .values(attempt_count=EmailCode.attempt_count + 1)
         .returning(EmailCode.code_hash)
     )
-    # A wrong code rolls the request back, and the attempt must still count.
-    session.commit()
-
     if code_hash is None:
         raise CodeExpiredError("The code has expired, was used or has no attempts left")
-    if not code_hasher.verify(code, code_hash):
-        raise InvalidCodeError("The code does not match")
+    return code_hash
+
+
+def consume_email_code(session: Session, email: str, code_hash: str) -> None:
     statement = delete(EmailCode).filter_by(email=email, code_hash=code_hash)
     if session.scalar(statement.returning(EmailCode.email)) is None:
         raise CodeExpiredError("A concurrent request used or replaced the code")

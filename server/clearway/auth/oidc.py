@@ -20,7 +20,7 @@ from clearway.dependencies import run_in_transaction
 from clearway.errors import ClearwayError
 from clearway.organisations.models import Organisation
 from clearway.organisations.schemas import MAX_MEMBER_NAME_LENGTH
-from clearway.organisations.service import get_domain_name, get_organisation
+from clearway.organisations.service import get_organisation
 
 PROVIDER_TIMEOUT_S = 10
 DISCOVERY_PATH = "/.well-known/openid-configuration"
@@ -81,7 +81,7 @@ def read_identity(organisation: Organisation, claims: Mapping[str, object]) -> W
         )
     except ValidationError as error:
         raise SsoAddressRefusedError("The ID token's email or name claim is invalid") from error
-    if get_domain_name(identity.email) not in organisation.domain_names:
+    if not organisation.owns_address(identity.email):
         raise SsoAddressRefusedError("The email claim is outside the organisation's domains")
     return identity
 

@@ -13,10 +13,13 @@ from clearway.accounts.schemas import Account
 from clearway.accounts.service import hash_email
 from clearway.auth.dependencies import SIGN_IN_RATE_LIMIT, CurrentUser
 from clearway.auth.email_codes import (
+    check_email_code,
+    consume_email_code,
+    count_code_attempt,
     create_code_message,
     generate_email_code,
-    redeem_email_code,
-    store_email_code,
+    hash_email_code,
+    store_code_hash,
 )
 from clearway.auth.models import DeviceSession
 from clearway.auth.oidc import SsoFailedError, redirect_to_provider, verify_provider_response
@@ -84,22 +87,34 @@ async def request_email_code(
     await run_in_threadpool(enforce_rate_limit, engine, limit, hash_email(settings, body.email))
 
     code = generate_email_code()
+    code_hash = await hash_email_code(code)
     # Sending comes first, so that a failed delivery leaves the previous code valid.
     await mail_sender.send_message(create_code_message(settings, body.email, code))
-    await run_in_transaction(engine, lambda session: store_email_code(session, body.email, code))
+    await run_in_transaction(
+        engine, lambda session: store_code_hash(session, body.email, code_hash)
+    )
 
 
 @router.post("/auth/email/verify", dependencies=[SIGN_IN_RATE_LIMIT])
-def verify_email_code(
+async def verify_email_code(
     body: EmailCodeVerification,
-    session: DatabaseSession,
+    engine: DatabaseEngine,
     settings: AppSettings,
     verifier: AppPurchaseVerifier,
 ) -> SignInResponse:
     """Exchange a code for a session. The first sign-in creates the account."""
-    redeem_email_code(session, body.email, body.code)
-    device_session = sign_in_individual(session, body.email, body.device)
-    return create_sign_in_response(session, settings, verifier, device_session)
+    # The attempt has its own transaction, so it counts although a wrong code fails the request.
+    code_hash = await run_in_transaction(
+        engine, lambda session: count_code_attempt(session, body.email)
+    )
+    await check_email_code(body.code, code_hash)
+
+    def complete_sign_in(session: Session) -> SignInResponse:
+        consume_email_code(session, body.email, code_hash)
+        device_session = sign_in_individual(session, body.email, body.device)
+        return create_sign_in_response(session, settings, verifier, device_session)
+
+    return await run_in_transaction(engine, complete_sign_in)
 
 
 @router.post("/auth/sso/lookup", dependencies=[SIGN_IN_RATE_LIMIT])

@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from clearway.accounts.service import lock_user
+from clearway.accounts.service import get_user, lock_user
 from clearway.auth.dependencies import CurrentUser
 from clearway.dependencies import AppPurchaseVerifier, AppSettings, DatabaseSession
 from clearway.entitlements.schemas import Entitlement, ReceiptSubmission
@@ -18,7 +18,7 @@ def get_entitlement(
 ) -> Entitlement:
     """Return the entitlement. A removed member gets 403 `member_removed`."""
     user.access.check_membership()
-    return describe_entitlement(session, settings, verifier, lock_user(session, user.id))
+    return describe_entitlement(session, settings, verifier, get_user(session, user.id))
 
 
 @router.post("/trial")

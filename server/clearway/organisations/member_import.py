@@ -1,16 +1,16 @@
 """Import of members from CSV. It only adds: existing and removed members are left as they are."""
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Callable, Iterable, Mapping
 from dataclasses import dataclass, field
 from itertools import islice
 from typing import Self
 
-from pydantic import field_validator, model_validator
+from pydantic import ValidationError, field_validator, model_validator
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clearway.csv_files import CsvRow, CsvRowError, InvalidCsvError, read_csv
-from clearway.organisations.members import ForeignDomainError, check_email_domain
+from clearway.organisations.members import check_email_domain, format_domain_suffixes
 from clearway.organisations.models import Member, Organisation
 from clearway.organisations.schemas import (
     MAX_MEMBER_NAME_LENGTH,
@@ -33,6 +33,14 @@ ROLE_BY_SPELLING = {"admin": MemberRole.ADMINISTRATOR} | {role.value: role for r
 class MemberCsvRow(MemberFields):
     first_name: MemberName = ""
     last_name: MemberName = ""
+
+    @field_validator("email", mode="wrap")
+    @classmethod
+    def parse_email(cls, cell: str, validate: Callable[[str], str]) -> str:
+        try:
+            return validate(cell)
+        except ValidationError as error:
+            raise ValueError("not a valid email address") from error
 
     @field_validator("role", mode="before")
     @classmethod
@@ -72,12 +80,10 @@ def read_member_rows(content: bytes) -> list[CsvRow[MemberCsvRow] | CsvRowError]
 
 
 def find_row_problem(organisation: Organisation, email: str, member: Member | None) -> str | None:
-    try:
-        check_email_domain(organisation, email)
-    except ForeignDomainError as error:
-        return f"{email} is not a work address. {error}"
+    if not organisation.owns_address(email):
+        return f"must end in {format_domain_suffixes(organisation)}"
     if member is not None and member.removed_at is not None:
-        return f"{email} was removed. To restore them, open their page under Members."
+        return "was removed, and can be restored under Members"
     return None
 
 
@@ -91,11 +97,11 @@ def preview_import(session: Session, organisation: Organisation, content: bytes)
             continue
         email = row.value.email
         first_line_number = first_line_numbers.setdefault(email, row.line_number)
+        problem = find_row_problem(organisation, email, members.get(email))
         if first_line_number != row.line_number:
-            message = f"{email} is already on line {first_line_number}."
-            preview.errors.append(CsvRowError(row.line_number, message))
-        elif problem := find_row_problem(organisation, email, members.get(email)):
-            preview.errors.append(CsvRowError(row.line_number, problem))
+            problem = f"is already on line {first_line_number}"
+        if problem:
+            preview.errors.append(CsvRowError(row.line_number, f"email “{email}”: {problem}"))
         elif email in members:
             preview.existing_count += 1
         else:

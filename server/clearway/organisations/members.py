@@ -16,7 +16,7 @@ from clearway.organisations.errors import MemberNotListedError, MemberRemovedErr
 from clearway.organisations.models import Member, Organisation
 from clearway.organisations.schemas import MemberFields, MemberRole
 from clearway.organisations.seats import revoke_excess_seats
-from clearway.organisations.service import get_domain_name, lock_organisation
+from clearway.organisations.service import lock_organisation
 
 
 class ForeignDomainError(ClearwayError):
@@ -49,10 +49,13 @@ def get_member(session: Session, organisation_id: UUID, member_id: UUID) -> Memb
     return member
 
 
+def format_domain_suffixes(organisation: Organisation) -> str:
+    return " or ".join(f"@{name}" for name in organisation.domain_names)
+
+
 def check_email_domain(organisation: Organisation, email: str) -> None:
-    if get_domain_name(email) not in organisation.domain_names:
-        suffixes = " or ".join(f"@{name}" for name in organisation.domain_names)
-        raise ForeignDomainError(f"The address must end in {suffixes}.")
+    if not organisation.owns_address(email):
+        raise ForeignDomainError(f"The address must end in {format_domain_suffixes(organisation)}.")
 
 
 def check_other_administrator_exists(session: Session, member: Member) -> None:

@@ -34,6 +34,9 @@ class Organisation(Base):
         is_active = self.licence_expires_at > datetime.now(UTC)
         return LicenceStatus.ACTIVE if is_active else LicenceStatus.EXPIRED
 
+    def owns_address(self, email: str) -> bool:
+        return any(email.endswith(f"@{name}") for name in self.domain_names)
+
 
 class OrganisationDomain(Base):
     __tablename__ = "organisation_domains"

@@ -2,15 +2,19 @@
 .tone-neutral {
   --tone: var(--secondary);
 }
+
 .tone-accent {
   --tone: var(--accent);
 }
+
 .tone-success {
   --tone: var(--success);
 }
+
 .tone-warning {
   --tone: var(--warning);
 }
+
 .tone-danger {
   --tone: var(--danger);
 }
@@ -40,6 +44,7 @@
   border-radius: 16px;
   background: var(--surface);
 }
+
 .card-header {
   display: flex;
   align-items: baseline;
@@ -48,9 +53,11 @@
   margin-bottom: 12px;
   padding: 0;
 }
+
 .stack > .card-header {
   margin-bottom: 0;
 }
+
 .card-header a {
   font-weight: 600;
   text-decoration: none;
@@ -62,11 +69,13 @@
   gap: 8px;
   color: var(--secondary);
 }
+
 .statistic h2 {
   display: flex;
   align-items: center;
   gap: 8px;
 }
+
 .statistic strong {
   margin-right: 4px;
   color: var(--tone, var(--text));
@@ -74,6 +83,7 @@
   font-weight: 700;
   line-height: 1.2;
 }
+
 .statistic small {
   margin-top: auto;
 }
@@ -97,13 +107,16 @@ progress {
   background: var(--border);
   appearance: none;
 }
+
 progress::-webkit-progress-bar {
   background: none;
 }
+
 progress::-webkit-progress-value {
   border-radius: 4px;
   background: var(--tone);
 }
+
 progress::-moz-progress-bar {
   background: var(--tone);
 }
@@ -139,13 +152,16 @@ progress::-moz-progress-bar {
   padding: 40px 16px;
   text-align: center;
 }
+
 .empty-state .icon-tile {
   margin-bottom: 8px;
   font-size: 1.5rem;
 }
+
 .empty-state p {
   max-width: 420px;
 }
+
 .empty-state .actions {
   justify-content: center;
   margin-top: 12px;
@@ -156,6 +172,7 @@ progress::-moz-progress-bar {
   padding: 0;
   list-style: none;
 }
+
 .rows li {
   display: flex;
   align-items: center;
@@ -173,6 +190,7 @@ progress::-moz-progress-bar {
   border: 1px solid var(--border);
   border-radius: 16px;
 }
+
 .tabs a {
   display: grid;
   place-items: center;
@@ -186,9 +204,11 @@ progress::-moz-progress-bar {
   text-decoration: none;
   white-space: nowrap;
 }
+
 .tabs a:hover {
   color: var(--text);
 }
+
 .tabs a[aria-current] {
   background: var(--raised);
   color: var(--text);
@@ -199,6 +219,7 @@ progress::-moz-progress-bar {
   align-items: center;
   gap: 12px;
 }
+
 .pagination p {
   margin-right: auto;
 }
@@ -207,17 +228,21 @@ table {
   width: 100%;
   border-collapse: collapse;
 }
+
 th,
 td {
   padding: 12px;
   text-align: left;
 }
+
 th {
   white-space: nowrap;
 }
+
 tbody tr {
   border-top: 1px solid var(--border);
 }
+
 .row-actions {
   text-align: right;
 }
@@ -225,13 +250,16 @@ tbody tr {
 .card:has(> table) {
   overflow: hidden;
 }
+
 .card > table {
   width: calc(100% + 2 * var(--card-padding));
   margin-inline: calc(-1 * var(--card-padding));
 }
+
 .card > table:first-child {
   margin-top: calc(4px - var(--card-padding));
 }
+
 .card > table:last-child {
   margin-bottom: calc(-1 * var(--card-padding));
 }
@@ -239,9 +267,11 @@ tbody tr {
 .linked-row {
   position: relative;
 }
+
 .linked-row:hover {
   background: color-mix(in srgb, var(--raised) 60%, var(--surface));
 }
+
 .linked-row a {
   display: flex;
   align-items: center;
@@ -249,6 +279,7 @@ tbody tr {
   color: inherit;
   text-decoration: none;
 }
+
 .linked-row a::after {
   position: absolute;
   inset: 0;
@@ -256,9 +287,18 @@ tbody tr {
 }
 
 @media (min-width: 701px) {
+  th:first-child {
+    min-width: 12rem;
+  }
+
+  td:not(:first-child) {
+    max-width: 20rem;
+  }
+
   .card > table tr > :first-child {
     padding-left: var(--card-padding);
   }
+
   .card > table tr > :last-child {
     padding-right: var(--card-padding);
   }
@@ -268,38 +308,47 @@ tbody tr {
   thead {
     display: none;
   }
+
   tbody tr {
     display: grid;
     gap: 8px;
     padding: 16px;
   }
+
   .card > table:first-child tbody tr:first-child {
     border-top: 0;
   }
+
   td {
     padding: 0;
   }
+
   td[data-label] {
     display: flex;
     justify-content: space-between;
     gap: 16px;
     text-align: right;
   }
+
   td[data-label]::before {
     flex: none;
     color: var(--muted);
     content: attr(data-label);
   }
+
   tr td:empty {
     display: none;
   }
+
   .row-actions {
     text-align: left;
   }
+
   .tabs {
     width: 100%;
     font-size: 0.875rem;
   }
+
   .tabs a {
     flex: auto;
     padding: 0 8px;

@@ -18,22 +18,27 @@
 .button:hover {
   filter: brightness(1.15);
 }
+
 .button:active {
   filter: brightness(0.9);
 }
+
 .button:disabled {
   opacity: 0.5;
   cursor: not-allowed;
 }
+
 .button.primary {
   background: var(--accent);
   color: var(--on-accent);
 }
+
 .button.secondary {
   border-color: var(--border);
   background: var(--raised);
   color: var(--text);
 }
+
 .button.danger {
   border-color: var(--danger);
   background: none;
@@ -59,6 +64,7 @@ select {
   background: var(--background) url('chevron-down.svg') right 12px center / 22px no-repeat;
   appearance: none;
 }
+
 ::placeholder {
   color: var(--muted);
 }
@@ -69,6 +75,7 @@ select {
   align-content: start;
   gap: 8px;
 }
+
 .field input[type='file'] {
   padding: 16px;
   border-style: dashed;
@@ -93,6 +100,7 @@ select {
   border-color: var(--danger);
   outline-color: var(--danger);
 }
+
 .field-error {
   display: flex;
   gap: 8px;
@@ -105,6 +113,7 @@ select {
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 160px), 1fr));
   gap: 16px;
 }
+
 .filters {
   display: flex;
   flex-wrap: wrap;
@@ -112,6 +121,7 @@ select {
   gap: 12px;
   max-width: 480px;
 }
+
 .filters .field {
   flex: 1 1 150px;
 }
@@ -134,28 +144,40 @@ fieldset {
   border-radius: 12px;
   cursor: pointer;
 }
+
 .choice:has(:checked) {
   border-color: var(--accent);
   background: var(--accent-surface);
 }
+
 .choice input {
   flex: none;
   width: 20px;
   height: 20px;
   margin: 0;
-  accent-color: var(--accent);
+  padding: 3px;
+  border: 2px solid var(--control-border);
+  border-radius: 50%;
+  appearance: none;
+}
+
+.choice input:checked {
+  border-color: var(--accent);
+  background: var(--accent) content-box;
 }
 
 .search {
   position: relative;
   flex: 0 1 320px;
 }
+
 .search input[type='search'] {
   min-height: 52px;
   padding-left: 48px;
   border-radius: 26px;
   background: var(--surface);
 }
+
 .search button {
   position: absolute;
   inset: 2px auto 2px 2px;
@@ -180,13 +202,16 @@ dialog {
   text-align: left;
   white-space: normal;
 }
+
 dialog::backdrop {
   background: rgb(0 8 20 / 75%);
 }
+
 dialog h2 {
   font-size: 1.5rem;
   line-height: 1.2;
 }
+
 dialog .actions {
   justify-content: end;
   margin-top: 8px;

@@ -33,6 +33,7 @@ body {
     sans-serif;
   font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 h1,
@@ -41,33 +42,41 @@ h3,
 p {
   margin: 0;
 }
+
 h1 {
   font-size: 2rem;
   line-height: 1.2;
 }
+
 h1 + p {
   margin-top: 4px;
 }
+
 h2 {
   font-size: 1.125rem;
   font-weight: 600;
 }
+
 strong {
   font-weight: 600;
 }
+
 small {
   display: block;
   color: var(--secondary);
   font-size: 0.875rem;
 }
+
 a {
   color: var(--accent);
   text-underline-offset: 3px;
 }
+
 :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
+
 [hidden] {
   display: none !important;
 }
@@ -75,6 +84,7 @@ a {
 .muted {
   color: var(--secondary);
 }
+
 .nowrap {
   white-space: nowrap;
 }
@@ -100,19 +110,23 @@ a {
   grid-template-columns: 264px minmax(0, 1fr);
   min-height: 100vh;
 }
+
 .shell > main {
   padding: 40px max(40px, (100% - 1120px) / 2);
   border-left: 1px solid var(--border);
 }
+
 .centred {
   max-width: 460px;
   margin: 0 auto;
   padding: 14vh 16px 24px;
 }
+
 .centred .brand {
   justify-content: center;
   margin-bottom: 8px;
 }
+
 .centred h1 {
   font-size: 1.75rem;
 }
@@ -136,11 +150,13 @@ a {
   color: var(--text);
   text-decoration: none;
 }
+
 .brand strong {
   font-size: 1.5rem;
   font-weight: 700;
   line-height: 1;
 }
+
 .brand small {
   font-size: 0.8125rem;
 }
@@ -176,10 +192,12 @@ a {
   background: var(--surface);
   color: var(--text);
 }
+
 .sections a[aria-current] {
   background: var(--accent-surface);
   color: var(--accent);
 }
+
 .viewer small {
   padding: 16px 16px 4px;
   overflow: hidden;
@@ -196,6 +214,7 @@ a {
   justify-content: space-between;
   gap: 16px;
 }
+
 .page-header {
   margin-bottom: 8px;
 }
@@ -215,26 +234,32 @@ a {
   flex-direction: column;
   gap: 16px;
 }
+
 .narrow {
   max-width: 560px;
 }
+
 .actions {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
   gap: 12px;
 }
+
 .actions:empty {
   display: none;
 }
+
 .columns > .stack > .actions:last-child {
   margin-top: auto;
 }
+
 .columns {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 380px), 1fr));
   gap: 16px;
 }
+
 .statistics {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
@@ -245,12 +270,15 @@ a {
   :root {
     --card-padding: 16px;
   }
+
   h1 {
     font-size: 1.75rem;
   }
+
   .shell {
     display: block;
   }
+
   .shell > main {
     padding: 24px 16px;
     border-left: 0;
@@ -270,11 +298,45 @@ a {
     flex-direction: row;
     overflow-x: auto;
   }
+
   .sections a {
     width: auto;
     gap: 8px;
   }
+
   .viewer small {
     display: none;
+  }
+}
+
+@media (max-width: 700px) {
+  .brand span {
+    min-width: 0;
+  }
+
+  .brand small {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+
+  .viewer button {
+    gap: 8px;
+    padding: 0 8px;
+  }
+
+  .page-header .actions,
+  .page-header .actions > * {
+    display: flex;
+    flex-grow: 1;
+  }
+
+  .page-header .button,
+  .filters .button {
+    flex-grow: 1;
+  }
+
+  .statistic strong {
+    font-size: 2rem;
   }
 }

@@ -6,7 +6,7 @@
 <form class="card stack" method="post" action="/console/sign-in">
   <div>
     <h1>Administrator sign-in</h1>
-    <p class="muted">Manage your service's seats, members and road closures.</p>
+    <p class="muted">Manage seats, members and road closures.</p>
   </div>
   {{ ui.field("email", "Work email", value=email, type="email", error=error, required=true, attributes={"autocomplete": "email", "autofocus": ""}) }}
   {{ ui.button("Continue") }}

@@ -36,7 +36,7 @@
   <div class="card-header"><h2>Rows that will be skipped</h2></div>
   <ul class="rows">
     {% for error in preview.errors %}
-    <li><span>{{ error.message }}</span>{{ ui.badge("Line " ~ error.line_number, "warning") }}</li>
+    <li><span>{{ error.message[0] | upper }}{{ error.message[1:] }}</span>{{ ui.badge("Line " ~ error.line_number, "warning") }}</li>
     {% endfor %}
   </ul>
 </section>
