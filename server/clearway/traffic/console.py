@@ -62,13 +62,16 @@ def announce_change(
 
 
 def render_editor(
-    request: Request, graph: Graph, form: EntryForm, errors: dict[str, str]
+    request: Request, session: Session, graph: Graph, form: EntryForm, errors: dict[str, str]
 ) -> Response:
     default_end = datetime.now(request.app.state.settings.map_time_zone) + DEFAULT_DURATION
+    roads = editor.list_road_groups(graph, form)
     context = {
         "form": form,
         "errors": errors,
-        "roads": editor.list_road_groups(graph, form),
+        "roads": roads,
+        "label_baselines": editor.lay_out_road_names(roads, form.view),
+        "building_paths": road_map.load_building_paths(session, form.view),
         "selected_keys": set(form.stretch_keys),
         "default_ends_at": f"{default_end:%Y-%m-%dT%H:%M}",
         "condition_labels": editor.CONDITION_LABELS_BY_SPEED_KPH,
@@ -112,9 +115,10 @@ def show_editor(
     request: Request,
     form: Annotated[EntryForm, Form()],
     _administrator: CurrentAdministrator,
+    session: DatabaseSession,
     graph: ActiveGraph,
 ) -> Response:
-    return render_editor(request, graph, form, errors={})
+    return render_editor(request, session, graph, form, errors={})
 
 
 @router.post("")
@@ -131,7 +135,7 @@ def add_entry(
     if count_rows(session, select_own_entries(administrator)) >= MAX_ENTRIES_PER_ORGANISATION:
         errors["stretch_keys"] = f"You have {MAX_ENTRIES_PER_ORGANISATION} entries. End one first."
     if errors:
-        return render_editor(request, graph, form, errors)
+        return render_editor(request, session, graph, form, errors)
 
     entry = editor.create_entry(form, selection, settings.map_time_zone)
     entry.organisation_id = administrator.organisation_id

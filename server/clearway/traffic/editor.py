@@ -1,5 +1,6 @@
 """The form that adds a closure or congestion. Moving its map submits it without saving."""
 
+import math
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -8,13 +9,14 @@ from typing import Annotated
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field, Json
+from shapely import LineString
 
 from clearway.routing.graph import Graph
 from clearway.routing.road_stretches import RoadStretch, list_road_stretches
 from clearway.routing.segment_speeds import SegmentSpeed
 from clearway.schemas import UserText
 from clearway.traffic.models import TrafficEntry
-from clearway.traffic.road_map import VIEW_BOX, MapView, find_label_path
+from clearway.traffic.road_map import VIEW_BOX, MapView, lay_out_labels
 from clearway.traffic.schemas import TrafficKind
 from clearway.traffic.stretches import (
     UNNAMED_ROAD,
@@ -54,7 +56,6 @@ class EntryForm(BaseModel):
 class RoadGroup:
     name: str
     is_named: bool
-    label_path: str | None
     options: list[StretchOption]
 
 
@@ -80,9 +81,10 @@ def resolve_selection(graph: Graph, form: EntryForm) -> list[DirectedStretch]:
 def list_editor_stretches(graph: Graph, form: EntryForm) -> list[RoadStretch]:
     """Return the stretches that are in view or selected, nearest to the view's centre first."""
     view = form.view
+    half_diagonal_m = view.width_m / math.sqrt(2)
     visible = [
         stretch
-        for stretch in list_road_stretches(graph, view, view.width_m * 0.5**0.5)
+        for stretch in list_road_stretches(graph, view, half_diagonal_m)
         if view.project_line(stretch.positions).intersects(VIEW_BOX)
     ]
     distinct = {
@@ -95,18 +97,21 @@ def list_editor_stretches(graph: Graph, form: EntryForm) -> list[RoadStretch]:
     )
 
 
-def create_road_group(name: str, options: list[StretchOption], view: MapView) -> RoadGroup:
-    lines = [view.project_line(option.directions[0].positions) for option in options]
-    is_named = name != UNNAMED_ROAD
-    return RoadGroup(name, is_named, find_label_path(name, lines) if is_named else None, options)
-
-
 def list_road_groups(graph: Graph, form: EntryForm) -> list[RoadGroup]:
     options_by_name: dict[str, list[StretchOption]] = defaultdict(list)
     for option in create_options(graph, list_editor_stretches(graph, form)):
         options_by_name[option.directions[0].road_name].append(option)
     names = sorted(options_by_name, key=lambda name: name == UNNAMED_ROAD)
-    return [create_road_group(name, options_by_name[name], form.view) for name in names]
+    return [RoadGroup(name, name != UNNAMED_ROAD, options_by_name[name]) for name in names]
+
+
+def lay_out_road_names(roads: list[RoadGroup], view: MapView) -> dict[str, LineString]:
+    lines_by_road_name = {
+        road.name: [view.project_line(option.positions) for option in road.options]
+        for road in roads
+        if road.is_named
+    }
+    return lay_out_labels(lines_by_road_name)
 
 
 def parse_end_time(text: str, time_zone: ZoneInfo) -> datetime | None:

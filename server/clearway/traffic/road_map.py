@@ -1,13 +1,18 @@
 """The geometry of the editor's SVG map, in the units of its view box."""
 
 import math
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable, Mapping, Sequence
+from itertools import pairwise
 from typing import Annotated, NamedTuple
 
 import shapely
 from pydantic import Field
 from shapely import LineString, MultiLineString
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
+from clearway.map_features.models import WGS84_SRID, MapBuilding
+from clearway.map_import.versions import get_active_map_version
 from clearway.places.candidates import METRES_PER_DEGREE
 from clearway.schemas import Position
 
@@ -17,8 +22,11 @@ MIN_WIDTH_M = 200
 DEFAULT_WIDTH_M = 400
 MAX_WIDTH_M = 1600
 PAN_FRACTION = 0.4
-LABEL_CHARACTER_WIDTH = 7.5
-LABEL_SMOOTHING = 3
+MAX_WIDTH_WITH_BUILDINGS_M = 800
+BUILDING_PRECISION = 0.25
+LABEL_CHARACTER_WIDTH = 8
+LABEL_GAP = 18
+STRAIGHT_TOLERANCE = 6
 # Past the middle, so that the arrows of the two directions point away from each other.
 ARROW_FRACTION = 0.7
 
@@ -55,7 +63,7 @@ class MapControl(NamedTuple):
 
 
 def list_map_controls(view: MapView) -> list[MapControl]:
-    controls = [
+    controls: list[tuple[str, str, dict[str, float]]] = [
         ("north", "Move north", {"lat": view.lat + view.height_deg * PAN_FRACTION}),
         ("east", "Move east", {"lon": view.lon + view.width_deg * PAN_FRACTION}),
         ("south", "Move south", {"lat": view.lat - view.height_deg * PAN_FRACTION}),
@@ -79,12 +87,45 @@ def format_arrow_transform(line: LineString) -> str:
     return f"translate({tip.x:.1f} {tip.y:.1f}) rotate({angle_deg:.0f})"
 
 
-def find_label_path(road_name: str, lines: Sequence[LineString]) -> str | None:
-    """Return the road's longest visible run, left to right, or None if its name would not fit."""
+def find_label_baseline(road_name: str, lines: Sequence[LineString]) -> LineString | None:
+    """Return the middle of the road's longest visible straight, or None if the name is longer."""
     visible = shapely.line_merge(MultiLineString(lines)).intersection(VIEW_BOX)
-    longest = max(shapely.get_parts(visible), key=shapely.length)
-    if longest.length < len(road_name) * LABEL_CHARACTER_WIDTH:
+    straights = [
+        # Sorting the ends makes the text run from left to right.
+        LineString(sorted(ends))
+        for part in shapely.get_parts(visible.simplify(STRAIGHT_TOLERANCE))
+        for ends in pairwise(part.coords)
+    ]
+    longest = max(straights, key=lambda straight: straight.length, default=LineString())
+    margin = (longest.length - len(road_name) * LABEL_CHARACTER_WIDTH) / 2
+    if margin <= 0:
         return None
-    is_left_to_right = longest.coords[0] < longest.coords[-1]
-    baseline = longest if is_left_to_right else longest.reverse()
-    return format_path(baseline.simplify(LABEL_SMOOTHING))
+    return LineString([longest.interpolate(margin), longest.interpolate(-margin)])
+
+
+def lay_out_labels(lines_by_road_name: Mapping[str, Sequence[LineString]]) -> dict[str, LineString]:
+    """Return a baseline for each name that fits without touching an earlier one."""
+    baselines: dict[str, LineString] = {}
+    for road_name, lines in lines_by_road_name.items():
+        baseline = find_label_baseline(road_name, lines)
+        if baseline and all(baseline.distance(other) > LABEL_GAP for other in baselines.values()):
+            baselines[road_name] = baseline
+    return baselines
+
+
+def load_building_paths(session: Session, view: MapView) -> Sequence[str]:
+    if view.width_m > MAX_WIDTH_WITH_BUILDINGS_M:
+        return []
+    west, north = view.lon - view.width_deg / 2, view.lat + view.height_deg / 2
+    east, south = west + view.width_deg, north - view.height_deg
+    scales = (VIEW_BOX_SIDE / view.width_deg, VIEW_BOX_SIDE / view.height_deg)
+    # ST_AsSVG negates y, which completes the projection of `MapView.project_line`.
+    outline = func.ST_TransScale(MapBuilding.geometry, -west, -north, *scales)
+    return session.scalars(
+        select(func.ST_AsSVG(func.ST_SnapToGrid(outline, BUILDING_PRECISION))).where(
+            MapBuilding.map_version_id == get_active_map_version(session).id,
+            MapBuilding.geometry.intersects(
+                func.ST_MakeEnvelope(west, south, east, north, WGS84_SRID)
+            ),
+        )
+    ).all()

@@ -61,6 +61,7 @@ class StretchOption:
 
     index: int
     description: str
+    positions: Sequence[Position]
     directions: list[DirectedStretch]
 
 
@@ -102,14 +103,16 @@ def create_options(graph: Graph, stretches: Sequence[RoadStretch]) -> list[Stret
         for end in (0, -1):
             road_names_by_node[stretch.node_ids[end]].add(get_road_name(stretch))
     routable_keys = find_routable_keys(graph, stretches)
-    return [
+    options = [
         StretchOption(
             index,
             describe_stretch(stretch, road_names_by_node),
+            stretch.positions,
             [direction for direction in list_directions(stretch) if direction.key in routable_keys],
         )
         for index, stretch in enumerate(stretches)
     ]
+    return [option for option in options if option.directions]
 
 
 def join_distinct(labels: Iterable[str]) -> str:

@@ -21,6 +21,7 @@
 .option { display: grid; grid-template-columns: 1fr 1fr; gap: 4px 8px; padding: 0 16px 12px; }
 .option small { grid-column: 1 / 3; }
 .option .choice { gap: 8px; min-height: 44px; padding: 0 12px; }
+.option .choice input { background: none; box-shadow: none; accent-color: var(--accent); appearance: auto; }
 
 .road-map { --road-width: 12px; position: relative; order: -1; align-self: start; overflow: hidden; border: 1px solid var(--border); border-radius: 16px; background: #0e1730; }
 .road-map[data-width-m='800'] { --road-width: 8px; }
@@ -28,8 +29,10 @@
 .road-map > svg { display: block; fill: none; stroke-linecap: round; stroke-linejoin: round; }
 .road-map > small { position: absolute; right: 0; bottom: 0; padding: 4px 12px; border-radius: 12px 0 0; background: #0e1730; font-size: 0.8125rem; }
 .road-map text { fill: #d5dcf2; stroke: #0e1730; stroke-width: 4px; font-size: 14px; font-weight: 600; text-anchor: middle; paint-order: stroke; pointer-events: none; user-select: none; }
-.road { stroke: #4a5b8c; stroke-width: var(--road-width); }
-.road.unnamed { stroke: #2e3c63; stroke-width: calc(var(--road-width) * 0.6); }
+.buildings { fill: #1c2848; fill-rule: evenodd; stroke: #2b3a63; }
+.view-centre { fill: var(--text); stroke: var(--background); stroke-width: 2px; pointer-events: none; }
+.road { stroke: #5a6c9f; stroke-width: var(--road-width); }
+.road.unnamed { stroke: #3c4c7a; stroke-width: calc(var(--road-width) * 0.6); }
 .scale { stroke: var(--secondary); stroke-width: 2px; }
 
 .stretch { stroke: transparent; stroke-width: calc(var(--road-width) + 4px); cursor: pointer; }

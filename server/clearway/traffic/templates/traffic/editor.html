@@ -43,7 +43,7 @@
       {{ ui.select("speed_kph", "Condition", condition_labels.items(), value=form.speed_kph, error=errors.speed_kph or none) }}
       {{ ui.field("ends_at", "Ends", type="datetime-local", value=form.ends_at or default_ends_at, error=errors.ends_at or none, required=true) }}
     </div>
-    {{ ui.field("note", "Reason (optional)", value=form.note, attributes={"maxlength": max_note_length, "placeholder": "Burst water main"}) }}
+    {{ ui.field("note", "Reason (optional)", value=form.note, attributes={"maxlength": max_note_length, "placeholder": "For example, burst water main"}) }}
     {{ ui.button("Send to crews", attributes={"name": "view", "value": form.view.model_dump_json()}) }}
   </div>
   {% include "traffic/map.html" %}

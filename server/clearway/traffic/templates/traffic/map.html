@@ -2,10 +2,11 @@
 {% set side = road_map.VIEW_BOX_SIDE %}
 <div class="road-map" data-width-m="{{ form.view.width_m }}">
   <svg viewBox="0 0 {{ side }} {{ side }}" role="img" aria-label="Map of the listed roads, with north at the top">
+    <path class="buildings" d="{{ building_paths | join(" ") }}"/>
     {% for road in roads | reverse %}
     <g class="road{{ ' unnamed' if not road.is_named }}">
       {% for option in road.options %}
-      <path id="line-{{ option.index }}" d="{{ road_map.format_path(form.view.project_line(option.directions[0].positions)) }}"/>
+      <path id="line-{{ option.index }}" d="{{ road_map.format_path(form.view.project_line(option.positions)) }}"/>
       {% endfor %}
     </g>
     {% endfor %}
@@ -15,10 +16,6 @@
     {% endfor %}
     {% endfor %}
     {% for road in roads %}
-    {% if road.label_path %}
-    <path id="label-{{ loop.index }}" d="{{ road.label_path }}"/>
-    <text dy="-12"><textPath href="#label-{{ loop.index }}" startOffset="50%">{{ road.name }}</textPath></text>
-    {% endif %}
     {% for option in road.options %}
     {% for direction in option.directions %}
     <path class="arrow" id="arrow-{{ option.index }}-{{ loop.index0 }}" d="M-5 0H5M1 -4L5 0L1 4"
@@ -26,6 +23,11 @@
     {% endfor %}
     {% endfor %}
     {% endfor %}
+    {% for road_name, baseline in label_baselines.items() %}
+    <path id="label-{{ loop.index }}" d="{{ road_map.format_path(baseline) }}"/>
+    <text dy="-12"><textPath href="#label-{{ loop.index }}" startOffset="50%">{{ road_name }}</textPath></text>
+    {% endfor %}
+    <circle class="view-centre" cx="{{ side // 2 }}" cy="{{ side // 2 }}" r="4"/>
     <g transform="translate(16 {{ side - 16 }})">
       <path class="scale" d="M0 -6V0H{{ side // 8 }}V-6"/>
       <text x="{{ side // 16 }}" y="-8">{{ form.view.width_m // 8 }} m</text>
