@@ -23,6 +23,7 @@ from clearway.map_features.osm_geometry import (
 )
 from clearway.map_features.overlays import Overlay, list_node_overlays, list_way_overlays
 from clearway.map_features.schemas import OverlayKind
+from clearway.map_import.osm_tags import read_tags
 from clearway.road_rules.one_way import is_one_way
 from clearway.road_rules.roads import Tags, get_road_class, get_value, is_affirmed, is_tunnel
 from clearway.road_rules.signs import get_road_name, get_road_number
@@ -65,12 +66,11 @@ class FeatureReader:
         self._pending_overlays: dict[int, list[Row]] = {}
 
     def read_roads(self) -> Iterator[Row]:
-        way_filter = KeyFilter("highway")
-        way_filter.enable_for(osmium.osm.WAY)
+        way_filter = KeyFilter("highway").enable_for(osmium.osm.WAY)
         processor = osmium.FileProcessor(self._osm_path, osmium.osm.NODE | osmium.osm.WAY)
         processor.with_locations().with_filter(EmptyTagFilter()).with_filter(way_filter)
         for entity in processor:
-            tags = dict(entity.tags)
+            tags = read_tags(entity.tags)
             if isinstance(entity, Node):
                 self._collect_node_overlays(entity, tags)
             elif isinstance(entity, Way) and get_road_class(tags):

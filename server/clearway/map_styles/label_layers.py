@@ -139,7 +139,7 @@ class LabelLayerFactory:
             filter=filter_field("class", *classes),
             layout={
                 "symbol-placement": "line",
-                "symbol-spacing": 190,
+                "symbol-spacing": 220,
                 "text-field": NAME,
                 "text-font": self.fonts.semibold,
                 "text-size": interpolate_zoom({14: 11, 16: 13, 18: 15, 20: 18}),

@@ -17,9 +17,11 @@ from clearway.map_features.osm_geometry import (
     get_travel_direction,
 )
 from clearway.map_import.models import MapVersion
+from clearway.map_import.osm_tags import read_tags
 from clearway.map_import.versions import get_osm_path
 from clearway.settings import StorageSettings
 from dev.tiles.classification import (
+    LINE_KEYS,
     SOURCE_KEYS,
     TileFeature,
     classify_area,
@@ -60,8 +62,10 @@ def load_base_map(session: Session, settings: StorageSettings, map_version: MapV
 def read_features(osm_path: Path) -> Iterator[tuple[list[TileFeature], str | None]]:
     """Yield each object's tile features with its geometry."""
     key_filter = osmium.filter.KeyFilter(*SOURCE_KEYS)
-    for entity in osmium.FileProcessor(osm_path).with_areas(key_filter).with_filter(key_filter):
-        tags = dict(entity.tags)
+    line_filter = osmium.filter.KeyFilter(*LINE_KEYS).enable_for(osmium.osm.WAY)
+    processor = osmium.FileProcessor(osm_path).with_areas(key_filter)
+    for entity in processor.with_filter(key_filter).with_filter(line_filter):
+        tags = read_tags(entity.tags)
         if isinstance(entity, Node):
             yield [*classify_place(tags), *classify_label(tags)], encode_node(entity)
         elif isinstance(entity, Area):

@@ -61,7 +61,8 @@ FILTER_RANKS = {
 LOWEST_FILTER_RANK = 5
 LANDMARK_MIN_ZOOM = 13
 
-SOURCE_KEYS = {"highway", "addr:housenumber", *LAND_USE_KEYS, *POINT_OF_INTEREST_KEYS}
+LINE_KEYS = ("highway", "railway", "waterway")
+SOURCE_KEYS = {"addr:housenumber", *LINE_KEYS, *LAND_USE_KEYS, *POINT_OF_INTEREST_KEYS}
 
 
 class TileFeature(NamedTuple):

@@ -53,7 +53,11 @@ def test_sample_town_does_not_replace_imported_map(import_osm, town_settings):
     assert seed_map(town_settings).id == map_version.id
 
 
-def test_search_text_of_each_sample_trip_finds_its_address(town_settings, signed_in_client):
+def test_search_text_of_each_sample_trip_finds_its_address(
+    town_settings, signed_in_client, monkeypatch
+):
+    # Drawing the images is slow and has its own tests.
+    monkeypatch.setattr("dev.seed.seed_street_scenes", lambda *_: None)
     trips_path = get_trips_path(town_settings, seed_map(town_settings))
 
     for trip in SampleTrips.model_validate_json(trips_path.read_bytes()).trips:
