@@ -104,7 +104,7 @@ def search_roads(
     query: Annotated[str, Form(max_length=MAX_QUERY_LENGTH)] = "",
 ) -> Response:
     coordinates = parse_coordinates(query)
-    is_text = query and coordinates is None
+    is_text = query != "" and coordinates is None
     places = run_search(session, PlaceSearchRequest(query=query)).places if is_text else []
     context = {"query": query, "coordinates": coordinates, "places": places}
     return render_page(request, "traffic/search.html", context)

@@ -1,5 +1,6 @@
 """The traffic entries that currently apply to an organisation's members."""
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Text, and_, cast, func, literal, or_, select
@@ -19,6 +20,8 @@ def is_current_entry(organisation_id: UUID | None) -> ColumnElement[bool]:
     )
 
 
+# Every route runs this statement, and building it costs more than running it.
+@cache
 def select_traffic_revision(organisation_id: UUID | None) -> Select[str]:
     """Select a text that changes whenever the result of `list_segment_speeds` would.
 

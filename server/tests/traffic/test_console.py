@@ -21,6 +21,7 @@ def list_checked_directions(page):
         ("front st", "<strong>Front Street</strong>"),
         ("51.5208 -0.1955", "<strong>51.52080, -0.19550</strong>"),
         ("zzzzzz", "Nothing found"),
+        ("nan \x00", "Nothing found"),
     ],
 )
 @pytest.mark.usefixtures("osm_map")
@@ -32,6 +33,18 @@ def test_editor_lists_the_nearest_road_first(submit_entry):
     page = submit_entry([], path="/console/traffic/editor").text
 
     assert re.findall(r"<strong>(.+)</strong></summary>", page)[0] == "Front Street"
+
+
+def test_map_draws_a_building_north_east_of_the_centre_at_the_top_right(
+    submit_entry, osm_map, import_osm
+):
+    osm_map.add_square((200, 50), {"building": "yes"})
+    import_osm(osm_map)
+
+    page = submit_entry([], path="/console/traffic/editor").text
+
+    x, y = re.search(r'class="buildings" d="M (\S+) (\S+)', page).groups()
+    assert (float(x), float(y)) == pytest.approx((480, 240), abs=10)
 
 
 def test_editor_offers_only_the_direction_of_a_carriageway(submit_entry, osm_map, import_osm):
