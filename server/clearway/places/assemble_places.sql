@@ -21,7 +21,7 @@ ANALYZE staged_features, entrances, street_ways, settlements;
 CREATE TEMP TABLE located_features ON COMMIT DROP AS
 SELECT
     f.kind, f.category, f.label, f.names, f.context, f.number_keys, f.house_number,
-    f.locality, f.town, f.postcode, located.position,
+    f.locality, f.town, f.postcode, f.area_names, located.position,
     f.street AS tagged_street,
     coalesce(f.street, nearest_way.street) AS street,
     coalesce(f.street_key, nearest_way.street_key) AS street_key,
@@ -94,7 +94,7 @@ SELECT
     street_index, postcode, position, line, entrance,
     coalesce(f.locality, cell.locality, town) AS locality,
     context AS own_context,
-    array_remove(locality_names || lower(postcode), NULL) AS area_context
+    array_remove(area_names || locality_names || lower(postcode), NULL) AS area_context
 FROM located_features AS f
 LEFT JOIN cell_localities AS cell USING (geohash)
 LEFT JOIN street_cells USING (street_key, geohash);

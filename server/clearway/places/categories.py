@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 
+BUILDING = "building"
 EMERGENCY_HOSPITAL = "emergency_hospital"
 HOUSE = "house"
 JUNCTION = "junction"
@@ -26,7 +27,7 @@ PROMINENT_CATEGORIES = {
 }
 # These are usually named after a street or another place, which a search should find first.
 MINOR_CATEGORIES = {"bus_stop", "parking", "bicycle_rental", "car_sharing", "artwork", "memorial"}
-DWELLING_CATEGORIES = {HOUSE, "farm", "apartments"}
+ADDRESS_CATEGORIES = {HOUSE, BUILDING, "farm", "apartments"}
 
 # In order of precedence. None accepts any value.
 CATEGORY_VALUES_BY_KEY: dict[str, set[str] | None] = {
@@ -52,7 +53,7 @@ CATEGORY_VALUES_BY_KEY: dict[str, set[str] | None] = {
     "junction": None,
 }
 # The key is the category, because the values are too many or say too little.
-KEY_CATEGORIES = {"shop", "office", "craft", "building", JUNCTION}
+KEY_CATEGORIES = {"shop", "office", "craft", BUILDING, JUNCTION}
 CATEGORIES_BY_TAG = {
     ("railway", "halt"): "station",
     ("place", "isolated_dwelling"): HOUSE,

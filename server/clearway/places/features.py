@@ -5,13 +5,14 @@ from collections.abc import Iterable, Iterator, Mapping
 from typing import NamedTuple
 
 from clearway.places.categories import (
-    DWELLING_CATEGORIES,
+    ADDRESS_CATEGORIES,
+    BUILDING,
     EMERGENCY_HOSPITAL,
     HOUSE,
     JUNCTION,
     get_category,
 )
-from clearway.places.house_numbers import list_number_keys
+from clearway.places.house_numbers import is_number_word, list_number_keys
 from clearway.places.text import normalise_text
 
 Tags = Mapping[str, str]
@@ -21,11 +22,8 @@ NAME_KEYS = (
     *("alt_name", "short_name", "official_name", "loc_name"),
 )
 LOCALITY_KEYS = ("addr:hamlet", "addr:village", "addr:suburb")
-CONTEXT_KEYS = (
-    *LOCALITY_KEYS,
-    *("addr:town", "addr:city", "addr:place", "addr:substreet", "addr:parentstreet"),
-    "addr:housename",
-)
+AREA_KEYS = (*LOCALITY_KEYS, "addr:town", "addr:city")
+CONTEXT_KEYS = ("addr:housename", "addr:place", "addr:substreet", "addr:parentstreet")
 POSTCODE_PATTERN = re.compile(r"([A-Z]{1,2}\d[A-Z\d]?)\s*(\d[A-Z]{2})\b")
 ROAD_NUMBER_PATTERN = re.compile(r"\b[MAB]\d{1,4}\b(?: ?\(M\))?")
 ENTRANCE_VALUES = {"main", "yes", "home", "shop"}
@@ -58,6 +56,8 @@ class Feature(NamedTuple):
     locality: str | None = None
     town: str | None = None
     postcode: str | None = None
+    # The part of the context that also describes the street.
+    area_names: list[str] | None = None
 
 
 def normalise_phrases(values: Iterable[str | None]) -> list[str]:
@@ -100,6 +100,7 @@ def create_house(tags: Tags) -> Feature:
         locality=next(filter(None, map(tags.get, LOCALITY_KEYS)), None),
         town=tags.get("addr:town") or tags.get("addr:city"),
         postcode=parse_postcode(tags.get("addr:postcode") or tags.get("postal_code", "")),
+        area_names=normalise_phrases(map(tags.get, AREA_KEYS)),
     )
 
 
@@ -110,7 +111,7 @@ def create_named_place(tags: Tags, house: Feature, category: str) -> Feature:
     names = [label, *map(tags.get, NAME_KEYS[1:]), *CATEGORY_PHRASES.get(category, [])]
     descriptions = [category, tags.get("shop"), tags.get("brand"), house.house_number]
     return house._replace(
-        kind="address" if category in DWELLING_CATEGORIES else "place",
+        kind="address" if category in ADDRESS_CATEGORIES else "place",
         category=category,
         label=label,
         names=normalise_phrases(names),
@@ -119,8 +120,19 @@ def create_named_place(tags: Tags, house: Feature, category: str) -> Feature:
     )
 
 
+def move_number_from_name(tags: Tags) -> Tags:
+    """Correct a common mapping mistake: a building whose name is its house number."""
+    for key in ("addr:housename", "name"):
+        if key in tags and tags[key][:1].isdigit() and is_number_word(tags[key].lower()):
+            is_address = key == "addr:housename" or get_category(tags) in ADDRESS_CATEGORIES
+            if is_address:
+                return {"addr:housenumber": tags[key], **tags, key: ""}
+    return tags
+
+
 def list_place_features(tags: Tags) -> Iterator[Feature]:
     """Yield a feature for each way of referring to the object: number, name and house name."""
+    tags = move_number_from_name(tags)
     house = create_house(tags)
     house_name = tags.get("addr:housename")
     if house.number_keys:
@@ -135,8 +147,8 @@ def list_place_features(tags: Tags) -> Iterator[Feature]:
     category = name and (get_category(tags) or (HOUSE if house.street or house_name else None))
     if category:
         yield create_named_place(tags, house, category)
-    if house_name and house_name != name:
-        yield create_named_place({"name": house_name}, house, HOUSE)
+    if house_name and normalise_text(house_name) != normalise_text(name or ""):
+        yield create_named_place({"name": house_name}, house, BUILDING if name else HOUSE)
 
 
 def is_street(tags: Tags) -> bool:

@@ -20,7 +20,7 @@ CREATE_STAGING_TABLES = text("""
     CREATE TEMP TABLE staged_features (
         kind text, category text, label text, names text[], context text[], number_keys text[],
         house_number text, street text, street_key text, locality text, town text, postcode text,
-        geometry geometry(Geometry, 4326)
+        area_names text[], geometry geometry(Geometry, 4326)
     ) ON COMMIT DROP;
     CREATE TEMP TABLE settlement_radii (category text, radius_m integer) ON COMMIT DROP;
     CREATE TEMP TABLE staged_keys (LIKE place_keys) ON COMMIT DROP

@@ -24,6 +24,10 @@ class NameMatch(NamedTuple):
     # The matched fraction of the name, by weight.
     completeness: float
 
+    @property
+    def is_complete(self) -> bool:
+        return self.completeness == 1
+
 
 @lru_cache(maxsize=50_000)
 def get_word_weight(word: str) -> float:
@@ -72,12 +76,14 @@ def match_name(query: Query, name: str) -> NameMatch:
     return NameMatch(score - OMISSION_FACTOR * omitted_weight, frozenset(used), completeness)
 
 
+def mentions_phrase(query: Query, text: str) -> bool:
+    return find_phrase(query, text.split(), frozenset()) is not None
+
+
 def match_context(query: Query, context: Iterable[str], used: Set[int]) -> set[int]:
     """Return the indexes of the unused query words that begin a phrase of `context`."""
     explained = set(used)
     for text in context:
-        if len(explained) == len(query.words):
-            break
         if found := find_phrase(query, text.split(), explained):
             phrase, _ = found
             explained.update(range(phrase.start, phrase.end))

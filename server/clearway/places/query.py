@@ -46,6 +46,10 @@ class Query:
         is_inward_code = POSTCODE_PATTERN.fullmatch(" ".join(self.words[index - 1 : index + 1]))
         return is_number_word(self.words[index]) and not is_inward_code
 
+    def is_explained_by(self, word_indexes: frozenset[int]) -> bool:
+        """Return whether `word_indexes` cover every word that is not a number."""
+        return len(word_indexes.union(self.number_indexes)) == len(self.words)
+
     def add_phrases(self, start: int, end: int, corrections: Corrections) -> None:
         words, typed_words = self.words[start:end], self.typed_words[start:end]
         # As typed too: a space inside a word can leave a part that looks like an abbreviation.

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterable
+from functools import cache, partial
 from typing import NamedTuple
 
 from clearway.places.candidates import Candidate, Located, estimate_distance_m
@@ -15,7 +16,13 @@ from clearway.places.categories import (
 )
 from clearway.places.house_numbers import list_related_numbers
 from clearway.places.keys import is_specific_word
-from clearway.places.matching import NameMatch, match_context, match_name, sum_word_weights
+from clearway.places.matching import (
+    NameMatch,
+    match_context,
+    match_name,
+    mentions_phrase,
+    sum_word_weights,
+)
 from clearway.places.query import Query
 from clearway.places.schemas import MatchType
 
@@ -26,6 +33,8 @@ NEARBY_AREA_FACTOR = 0.4
 AREA_RADII_M = {**SETTLEMENT_RADII_M, POSTCODE: 500, POSTCODE_DISTRICT: 3_000}
 
 PROMINENCE_BONUS = 0.15
+# For a name that is all that was typed: "uppingham" is the town, not a nearer Uppingham Road.
+WHOLE_QUERY_BONUS = 0.25
 # Multiplies ln(1 + kilometres from the crew).
 DISTANCE_COST = 0.1
 # For a street that directly follows a number, whether or not that house is mapped.
@@ -69,19 +78,18 @@ class Ranker:
     def __init__(self, query: Query, places: Iterable[Candidate], bias: Located | None) -> None:
         self.query = query
         self.bias = bias
-        self.name_matches: dict[str, NameMatch] = {}
+        # Candidates share many names and context phrases.
+        self.match_name = cache(partial(match_name, query))
+        self.is_mentioned = cache(partial(mentions_phrase, query))
         # The settlements and postcodes that the query names in full.
         self.areas = [
-            place
+            Match(name.score - self.get_distance_cost(place), place, name.word_indexes)
             for place in places
-            if place.category in AREA_RADII_M and self.match_best_name(place).completeness == 1
+            if place.category in AREA_RADII_M and (name := self.match_best_name(place)).is_complete
         ]
 
     def match_best_name(self, place: Candidate) -> NameMatch:
-        for name in place.names:
-            if name not in self.name_matches:
-                self.name_matches[name] = match_name(self.query, name)
-        return max((self.name_matches[name] for name in place.names), key=lambda m: m.score)
+        return max(map(self.match_name, place.names), key=lambda name: name.score)
 
     def sum_weights(self, word_indexes: Iterable[int]) -> float:
         return sum_word_weights(self.query.words[index] for index in word_indexes)
@@ -94,8 +102,8 @@ class Ranker:
         return {
             index
             for area in self.areas
-            if estimate_distance_m(area, place) <= AREA_RADII_M[area.category]
-            for index in self.match_best_name(area).word_indexes
+            if estimate_distance_m(area.place, place) <= AREA_RADII_M[area.place.category]
+            for index in area.word_indexes
         }
 
     def find_number_index(
@@ -120,15 +128,26 @@ class Ranker:
     def identifies_place(self, name: NameMatch, place: Candidate) -> bool:
         """Half a postcode does not, nor do only the generic words or the numbers of a name."""
         words = [self.query.words[index] for index in name.word_indexes]
-        if name.completeness == 1:
+        if name.is_complete:
             return len(words) == len(self.query.words) or not all(map(str.isdigit, words))
         return place.category != POSTCODE and any(map(is_specific_word, words))
+
+    def match_own_context(self, name: NameMatch, place: Candidate) -> set[int]:
+        """Give no credit to a place that shares only its town's name with the query.
+
+        Otherwise "church street ryhall" would find Ryhall Library, in Church Street.
+        """
+        is_namesake = any(name.word_indexes <= area.word_indexes for area in self.areas)
+        if is_namesake and not name.is_complete and place.category != STREET:
+            return set()
+        phrases = filter(self.is_mentioned, place.context)
+        return match_context(self.query, phrases, name.word_indexes)
 
     def score_place(self, place: Candidate) -> Match | None:
         name = self.match_best_name(place)
         if not self.identifies_place(name, place):
             return None
-        context_indexes = match_context(self.query, place.context, name.word_indexes)
+        context_indexes = self.match_own_context(name, place)
         area_indexes = self.match_nearby_areas(place) - name.word_indexes - context_indexes
         word_indexes = name.word_indexes | context_indexes | area_indexes
         score = (
@@ -138,6 +157,8 @@ class Ranker:
             + get_prominence(place)
             - self.get_distance_cost(place)
         )
+        if name.is_complete and self.query.is_explained_by(name.word_indexes):
+            score += WHOLE_QUERY_BONUS
         number_index = self.find_number_index(place, name, word_indexes)
         if place.category == STREET and number_index == min(name.word_indexes) - 1:
             score += ADDRESS_FORM_BONUS * name.completeness**2

@@ -19,7 +19,7 @@ from clearway.places.text import split_words
 MAX_WORD_COUNT = 40
 MAX_RESULT_COUNT = 10
 MAX_PARENT_COUNT = 16
-MAX_AREA_COUNT = 2
+MAX_AREA_COUNT = 3
 # A result that scores this much below the first is noise.
 MAX_SCORE_GAP = 2.0
 
@@ -45,8 +45,7 @@ def is_parent(parent: Candidate, house: Candidate) -> bool:
 
 def rank_places(index: PlaceIndex, ranker: Ranker, places: list[Candidate]) -> list[Match]:
     """Return the matches among `places` and among their houses."""
-    distinct_places = {place.place_index: place for place in places}.values()
-    matches = sort_matches(map(ranker.score_place, distinct_places))
+    matches = sort_matches(map(ranker.score_place, places))
     parents = [
         (match, match.number_index)
         for match in matches
@@ -66,10 +65,6 @@ def rank_places(index: PlaceIndex, ranker: Ranker, places: list[Candidate]) -> l
     return sort_matches([*house_matches, *matches])
 
 
-def explains_query(match: Match, query: Query) -> bool:
-    return len(match.word_indexes.union(query.number_indexes)) == len(query.words)
-
-
 def get_settled_indexes(matches: list[Match]) -> frozenset[int]:
     """Return the indexes of the words that need no second reading, since they found a house."""
     return matches[0].word_indexes if matches and matches[0].place.number_keys else frozenset()
@@ -85,16 +80,19 @@ def find_matches(index: PlaceIndex, typed_words: list[str], bias: Located | None
     places = index.find_named_places(query.phrases, query.prefixes, bias)
     ranker = Ranker(query, places, bias)
     matches = rank_places(index, ranker, places)
-    if matches and explains_query(matches[0], query):
+    if matches and query.is_explained_by(matches[0].word_indexes):
         return matches
 
     settled_indexes = get_settled_indexes(matches)
     open_words = [word for i, word in enumerate(typed_words) if i not in settled_indexes]
     corrected = Query(typed_words, find_corrections(index, open_words))
-    places += index.find_named_places(corrected.phrases.keys() - query.phrases.keys(), [], bias)
-    for area in sort_matches(map(ranker.score_place, ranker.areas))[:MAX_AREA_COUNT]:
-        if not area.word_indexes <= settled_indexes:
-            places += index.find_named_places(corrected.phrases, corrected.prefixes, area.place)
+    new_places = index.find_named_places(corrected.phrases.keys() - query.phrases.keys(), [], bias)
+    open_areas = [area for area in ranker.areas if not area.word_indexes <= settled_indexes]
+    for area in sort_matches(open_areas)[:MAX_AREA_COUNT]:
+        new_places += index.find_named_places(corrected.phrases, corrected.prefixes, area.place)
+    if not new_places:
+        return matches
+    places = list({place.place_index: place for place in places + new_places}.values())
     return rank_places(index, Ranker(corrected, places, bias), places)
 
 

@@ -28,6 +28,12 @@ def test_associated_street_overrides_nearest_street(osm_map, add_street, search)
     assert search("7 mill lane")[0]["label"] == "7 Mill Lane"
 
 
+def test_building_named_with_a_number_is_a_numbered_house(osm_map, search):
+    osm_map.add_square((50, 15), {"building": "house", "name": "27"})
+
+    assert search("27 mill lane")[0]["label"] == "27 Mill Lane"
+
+
 def test_addr_place_serves_as_street(add_house, search):
     add_house("2", street=None, place="Lower Barn")
 

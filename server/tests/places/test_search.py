@@ -43,6 +43,8 @@ def town(osm_map, add_street, add_house):
         "No. 204 Stapleton Road",
         "Flat 3, 204 Stapleton Road",
         "stapleton road 204 flat 3",
+        "1st floor flat, 204 stapleton road",
+        "basement flat 204 stapleton road",
         "204 stapleton road, easton, bristol, south gloucestershire",
         "204 stapleton road BS5 9ZZ",
         "Cat 3 male 20 fallen outside 204 Stapleton Rd near Cafe Bijou, caller 07700 900123",
@@ -132,6 +134,21 @@ def test_town_name_finds_common_street_beyond_the_nearest_ones(osm_map, add_stre
     osm_map.add_node("town", (90_000, 300), {"place": "town", "name": "Market Overton"})
 
     assert search("high st market overton")[0]["address"] == "High Street, Market Overton"
+
+
+def test_street_outranks_place_named_after_its_village(osm_map, search):
+    osm_map.add_node("village", (0, 50), {"place": "village", "name": "Ryhall"})
+    tags = {"amenity": "library", "name": "Ryhall Library", "addr:city": "Stamford"}
+    osm_map.add_node("library", (50, 10), tags)
+
+    assert search("mill lane ryhall stamford")[0]["label"] == "Mill Lane"
+
+
+def test_town_outranks_nearer_road_named_after_it(osm_map, add_street, search):
+    add_street("Uppingham Road", (0, 100), (200, 100))
+    osm_map.add_node("town", (9000, 0), {"place": "town", "name": "Uppingham"})
+
+    assert search("uppingham")[0]["label"] == "Uppingham"
 
 
 def test_common_prefix_finds_place_near_the_crew(osm_map, search):

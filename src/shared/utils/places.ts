@@ -2,6 +2,9 @@ import type { PlaceResult, Position } from '../api/generated';
 import { placeSchema, type Place } from '../types/place';
 import { formatCoordinates } from './geo';
 
+const POSTCODE_SPACE_PATTERN = / (?=\d[A-Z]{2}$)/;
+const NO_BREAK_SPACE = '\u00a0';
+
 export function createResultPlace(result: PlaceResult): Place {
   return placeSchema.parse({ ...result, source: 'search' });
 }
@@ -21,7 +24,8 @@ export function createPositionPlace({ lat, lon }: Position, fields: Partial<Plac
   };
 }
 
-/** Returns what the address adds to the label, e.g. "Easton, BS5 0NY". It can be empty. */
+/** Returns what the address adds to the label, for display: "Easton, BS5 0NY". It can be empty. */
 export function getAddressDetail({ label, address }: Place): string {
-  return address.startsWith(label) ? address.slice(label.length).replace(/^, /, '') : address;
+  const detail = address.startsWith(label) ? address.slice(label.length) : address;
+  return detail.replace(/^, /, '').replace(POSTCODE_SPACE_PATTERN, NO_BREAK_SPACE);
 }

@@ -64,7 +64,7 @@ function HospitalRow({
         detail={
           <View style={styles.drivingTime}>
             <AppText variant="action" color="accent">
-              {formatDuration(hospital.durationS)}
+              {formatDuration(Math.ceil(hospital.durationS / 60) * 60)}
             </AppText>
             <AppText variant="caption" color="secondary">
               {formatDistance(hospital.distanceM, units)}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { UserPlace } from '../../../shared/api/generated';
 import { Button } from '../../../shared/components/Button';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -61,7 +62,7 @@ export function PlaceMenu({ place, onClose }: PlaceMenuProps): ReactElement {
       {isRenaming ? (
         <RenameForm place={place} onClose={onClose} />
       ) : (
-        <>
+        <View>
           {isSaved ? (
             <ListRow
               icon="pencil-outline"
@@ -82,7 +83,7 @@ export function PlaceMenu({ place, onClose }: PlaceMenuProps): ReactElement {
             title={t(isSaved ? 'search.menu.removeSaved' : 'search.menu.removeRecent')}
             onPress={() => applyEdit(isSaved ? removeSavedPlace : removeRecentPlace)}
           />
-        </>
+        </View>
       )}
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </ModalSheet>
