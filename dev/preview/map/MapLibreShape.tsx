@@ -2,6 +2,7 @@ import type { LineLayerSpecification } from 'maplibre-gl';
 import { createLineWidthExpression } from '../../../src/features/map/utils/mapStyle';
 import {
   getLayerId,
+  needsLineMetrics,
   type LineLayer,
   type MapLayer,
   type ShapeProps,
@@ -12,6 +13,7 @@ export function MapLibreShape({ id, data, layers, belowLayerId }: ShapeProps): n
   useGeoJsonLayers({
     sourceId: id,
     data,
+    lineMetrics: needsLineMetrics(layers),
     layers: layers.map((layer, index) => toMapLibreLayer(layer, getLayerId(id, index), id)),
     belowLayerId,
   });

@@ -8,6 +8,7 @@ export type GeoJsonLayer = FillLayerSpecification | LineLayerSpecification;
 interface GeoJsonLayersOptions {
   sourceId: string;
   data: GeoJSON;
+  lineMetrics: boolean;
   layers: GeoJsonLayer[];
   belowLayerId: string;
 }
@@ -16,13 +17,14 @@ interface GeoJsonLayersOptions {
 export function useGeoJsonLayers({
   sourceId,
   data,
+  lineMetrics,
   layers,
   belowLayerId,
 }: GeoJsonLayersOptions): void {
   const { map, loadedStyle } = useMapContext();
 
   const addLayers = useEffectEvent(() => {
-    map.addSource(sourceId, { type: 'geojson', data, lineMetrics: true });
+    map.addSource(sourceId, { type: 'geojson', data, lineMetrics });
     layers.forEach(layer => map.addLayer(layer, belowLayerId));
     return layers;
   });

@@ -1,6 +1,11 @@
 import { FillLayer, LineLayer, ShapeSource } from '@rnmapbox/maps';
 import { createContext, use, useMemo, type ReactElement } from 'react';
-import { getLayerId, type MapLayer, type ShapeProps } from '../../shared/services/mapView';
+import {
+  getLayerId,
+  needsLineMetrics,
+  type MapLayer,
+  type ShapeProps,
+} from '../../shared/services/mapView';
 import { toFillStyle, toLineStyle } from './conversions';
 
 // ShapeSource serialises its whole shape on every render. The layers of a route change with each
@@ -8,13 +13,14 @@ import { toFillStyle, toLineStyle } from './conversions';
 const LayersContext = createContext<readonly MapLayer[]>([]);
 
 export function MapboxShape({ id, data, layers, belowLayerId }: ShapeProps): ReactElement {
+  const lineMetrics = needsLineMetrics(layers);
   const source = useMemo(
     () => (
-      <ShapeSource id={id} shape={data} lineMetrics>
+      <ShapeSource id={id} shape={data} lineMetrics={lineMetrics}>
         <ShapeLayers shapeId={id} belowLayerId={belowLayerId} />
       </ShapeSource>
     ),
-    [id, data, belowLayerId],
+    [id, data, lineMetrics, belowLayerId],
   );
   return <LayersContext value={layers}>{source}</LayersContext>;
 }

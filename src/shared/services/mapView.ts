@@ -89,6 +89,11 @@ export interface FillLayer {
 
 export type MapLayer = LineLayer | FillLayer;
 
+/** A trimmed line needs its source to have line metrics, which would distort a dashed one. */
+export function needsLineMetrics(layers: readonly MapLayer[]): boolean {
+  return layers.some(layer => layer.type === 'line' && layer.trimFraction !== undefined);
+}
+
 export interface ShapeProps {
   /** Unique within the map. */
   id: string;

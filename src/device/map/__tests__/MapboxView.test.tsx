@@ -4,6 +4,7 @@ import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import type { MapViewProps, ShapeProps } from '../../../shared/services/mapView';
+import { MapboxPuck } from '../MapboxPuck';
 import { MapboxShape } from '../MapboxShape';
 import { createMapboxView } from '../MapboxView';
 
@@ -83,6 +84,27 @@ test.each([
     createNativeEvent({ gestures: { isGestureActive }, properties: { zoom: 15 } }),
   );
   expect(onUserPan).toHaveBeenCalledTimes(expected);
+});
+
+test('the puck receives our position and heading through the custom provider', () => {
+  // The library's set-up has outdated method names for this module.
+  Object.assign(NativeModules.RNMBXMovePointShapeAnimatorModule, {
+    generate: jest.fn(),
+    moveTo: jest.fn(),
+  });
+  render(
+    <MapboxPuck
+      position={{ lat: 51.46, lon: -2.58 }}
+      headingDeg={171}
+      imageName="puck-arrow"
+      accuracyM={8}
+      accuracyColor="#13BDFF"
+    />,
+  );
+  expect(getNativeView('RNMBXCustomLocationProvider').props).toMatchObject({
+    coordinate: [-2.58, 51.46],
+    heading: 171,
+  });
 });
 
 test('trimming a line does not serialise its geometry again', () => {

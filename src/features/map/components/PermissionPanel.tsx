@@ -31,8 +31,8 @@ export function PermissionPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, gap: spacing.md, paddingVertical: spacing.lg },
-  explanation: { gap: spacing.sm },
+  panel: { flexShrink: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  explanation: { gap: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });

@@ -62,7 +62,7 @@ function RoadAndHeading(): ReactElement {
           <AppText
             role="heading"
             variant={road ? getNameVariant(roadText) : 'action'}
-            numberOfLines={3}
+            numberOfLines={4}
             style={styles.name}
           >
             {roadText}
@@ -101,8 +101,14 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
     backgroundColor: colors.accentSurface,
   },
-  text: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  text: { flex: 1, gap: 2 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
   spread: { justifyContent: 'space-between' },
   name: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { fonts, signColors } from '../../../shared/constants/theme';
 import type { Limit } from '../utils/overlayMarkers';
 
 const LIMIT_SIGN_SIZE = 54;
+const MAX_SHORT_VALUE_LENGTH = 3;
 
 /** The arrowheads that show which dimension is limited. A weight limit has none. */
 const LIMIT_ARROW_PATHS: Record<Limit['dimension'], string | null> = {
@@ -18,6 +19,7 @@ const LIMIT_ARROW_PATHS: Record<Limit['dimension'], string | null> = {
 
 export function LimitSign({ dimension, value }: Limit): ReactElement {
   const { t } = useTranslation();
+  const isLongValue = String(value).length > MAX_SHORT_VALUE_LENGTH;
   const arrowPath = LIMIT_ARROW_PATHS[dimension];
   return (
     <View>
@@ -27,7 +29,10 @@ export function LimitSign({ dimension, value }: Limit): ReactElement {
         {arrowPath && <Path d={arrowPath} fill={signColors.black} />}
       </Svg>
       <View style={[styles.limitLegend, dimension !== 'width' && styles.inlineLegend]}>
-        <AppText allowFontScaling={false} style={styles.limitValue}>
+        <AppText
+          allowFontScaling={false}
+          style={[styles.limitValue, isLongValue && styles.longLimitValue]}
+        >
           {value}
         </AppText>
         <AppText allowFontScaling={false} style={styles.limitUnit}>
@@ -40,22 +45,21 @@ export function LimitSign({ dimension, value }: Limit): ReactElement {
 
 export function BarrierSign(): ReactElement {
   return (
-    <Svg width={26} height={26} viewBox="0 0 26 26">
+    <Svg width={30} height={20} viewBox="0 0 30 20">
+      <Path d="M5 1h3v18H5ZM22 1h3v18h-3Z" fill={signColors.white} stroke={signColors.black} />
       <Rect
         x={1}
-        y={1}
-        width={24}
-        height={24}
-        rx={7}
-        fill={signColors.red}
-        stroke={signColors.white}
-        strokeWidth={1.5}
+        y={4}
+        width={28}
+        height={9}
+        rx={1.5}
+        fill={signColors.white}
+        stroke={signColors.black}
       />
       <Path
-        d="M7 18V8.5a2 2 0 0 1 4 0V18h4V8.5a2 2 0 0 1 4 0V18h1.5v2h-15v-2Z"
-        fill={signColors.white}
+        d="M2 12.5l4-8h4.5l-4 8ZM10.8 12.5l4-8h4.5l-4 8ZM19.5 12.5l4-8H28l-4 8Z"
+        fill={signColors.red}
       />
-      <Path d="M6 11h14" stroke={signColors.red} strokeWidth={1.2} />
     </Svg>
   );
 }
@@ -108,6 +112,7 @@ const styles = StyleSheet.create({
   limitLegend: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   inlineLegend: { flexDirection: 'row' },
   limitValue: { color: signColors.black, fontFamily: fonts.bold, fontSize: 16, lineHeight: 17 },
+  longLimitValue: { fontSize: 13, fontVariant: ['proportional-nums'] },
   limitUnit: { color: signColors.black, fontFamily: fonts.bold, fontSize: 13, lineHeight: 13 },
   closure: {
     width: 68,

@@ -6,6 +6,7 @@ import { usePositionStore } from '../../../store/positionStore';
 import { RoadTracker } from '../roads/RoadTracker';
 import { FixFilter } from './FixFilter';
 import { HeadingSelector } from './HeadingSelector';
+import { updateLastArea } from './lastAreaStore';
 import { startPermissionChecks } from './locationPermission';
 
 export const STALE_FIX_TIMEOUT_MS = 10_000;
@@ -30,6 +31,7 @@ export function startPositionTracking(): Unsubscribe {
 
   return combineUnsubscribes([
     startPermissionChecks(),
+    // The subscription above then stops the sensors and clears the position.
     () => usePositionStore.setState({ permission: 'unknown' }),
     unsubscribe,
   ]);
@@ -51,6 +53,7 @@ function startSensors(): Unsubscribe {
       () => usePositionStore.setState({ isStale: true }),
       STALE_FIX_TIMEOUT_MS,
     );
+    updateLastArea(fix);
     headingSelector.addFix(fix);
     const headingDeg = headingSelector.getHeadingDeg();
     usePositionStore.setState({ fix, isStale: false, headingDeg, ...roadTracker.trackFix(fix) });

@@ -13,15 +13,16 @@ const MAX_HYPOTHESIS_COUNT = 16;
 const MIN_POSITION_SIGMA_M = 7;
 const SEARCH_RADIUS_SIGMAS = 5;
 const MAX_SEARCH_RADIUS_M = 100;
-const TRAVEL_SIGMA_M = 5;
-const COURSE_SIGMA_DEG = 15;
+const TRAVEL_SIGMA_M = 4;
+const COURSE_SIGMA_DEG = 12;
 
 /** Caps the effect of one wrong course, as in the middle of a turn. */
 const MAX_COURSE_COST = 8;
-const ROAD_CHANGE_COST = 1;
+const ROAD_CHANGE_COST = 0.5;
 const AGAINST_ONE_WAY_COST = 2;
 /** Driveways and car park aisles run beside many streets and are driven far less. */
 const UNNAMED_ROAD_COST = 0.3;
+const UNNAMED_START_COST = 1;
 /** For a move that no road explains: a U-turn, a crossing of open ground or a wrong earlier match. */
 const DISCONTINUITY_COST = 12;
 
@@ -44,11 +45,7 @@ export function advanceHypotheses(previous: Hypothesis[], observation: Observati
   const { network, fix } = observation;
   const bestBySegment = new Map<RoadSegment, Hypothesis>();
   for (const segment of network.findSegmentsNear(toLonLat(fix), getSearchRadiusM(fix))) {
-    const offsetM = projectFix(segment, observation);
-    bestBySegment.set(
-      segment,
-      correctPrediction({ segment, offsetM, cost: DISCONTINUITY_COST }, observation),
-    );
+    bestBySegment.set(segment, startHypothesis(segment, observation));
   }
 
   for (const prediction of previous.flatMap(hypothesis => predictMoves(hypothesis, observation))) {
@@ -69,6 +66,15 @@ export function advanceHypotheses(previous: Hypothesis[], observation: Observati
 /** True if a crew would call both by the same name. */
 export function isSameRoad(first: Road, second: Road): boolean {
   return (first.name ?? first.roadNumber) === (second.name ?? second.roadNumber);
+}
+
+/** Returns the hypothesis that the vehicle is on `segment`, whatever came before. */
+function startHypothesis(segment: RoadSegment, observation: Observation): Hypothesis {
+  const cost = DISCONTINUITY_COST + (isNamed(segment.road) ? 0 : UNNAMED_START_COST);
+  return correctPrediction(
+    { segment, offsetM: projectFix(segment, observation), cost },
+    observation,
+  );
 }
 
 /**
@@ -125,7 +131,7 @@ function getSegmentCost(
   return (
     Math.min(getGaussianCost(courseErrorDeg, COURSE_SIGMA_DEG), MAX_COURSE_COST) +
     (isAgainstOneWay ? AGAINST_ONE_WAY_COST : 0) +
-    (road.name || road.roadNumber ? 0 : UNNAMED_ROAD_COST)
+    (isNamed(road) ? 0 : UNNAMED_ROAD_COST)
   );
 }
 
@@ -134,6 +140,10 @@ function projectFix(segment: RoadSegment, { network: { ruler }, fix }: Observati
   const point = toLonLat(fix);
   const angleDeg = ruler.bearing(segment.start, point) - segment.bearingDeg;
   return ruler.distance(segment.start, point) * Math.cos((angleDeg * Math.PI) / 180);
+}
+
+function isNamed({ name, roadNumber }: Road): boolean {
+  return name !== null || roadNumber !== null;
 }
 
 function getPositionSigmaM(fix: PositionFix): number {

@@ -90,6 +90,12 @@ test('the course selects the road for a first fix at a junction', () => {
   expect(listShownNames([HIGH_STREET, MILL_LANE], [fix])).toEqual(['Mill Lane']);
 });
 
+test('a first fix at the kerb prefers the street to a nearer driveway', () => {
+  const driveway = createRoad(null, createEastwardPath(300, [0, 20]));
+  const fix = createFix([9, 302], { speedMps: 0 });
+  expect(listShownNames([HIGH_STREET, driveway], [fix])).toEqual(['High Street']);
+});
+
 test('continuity survives a change of network at a cell boundary', () => {
   const roads = [HIGH_STREET, createRoad('Back Lane', createNorthwardPath(15, [130, 600]))];
   const matcher = new RoadMatcher();

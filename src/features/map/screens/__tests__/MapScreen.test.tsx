@@ -22,6 +22,7 @@ import { useTripStore } from '../../../../store/tripStore';
 import { getActiveVehicle, storeVehicle, useVehicleStore } from '../../../../store/vehicleStore';
 import { RESUME_FOLLOWING_DELAY_MS } from '../../hooks/useCameraFollowing';
 import { useOverlayViewport } from '../../hooks/useOverlayViewport';
+import { updateLastArea } from '../../position/lastAreaStore';
 import { STALE_FIX_TIMEOUT_MS, startPositionTracking } from '../../position/positionTracking';
 import { MapScreen } from '../MapScreen';
 
@@ -140,6 +141,13 @@ test('a refused permission offers the Settings button', async () => {
   await openMap();
   pressButton('Open Settings');
   expect(services.permissions.settingsOpenCount).toBe(1);
+});
+
+test('the map shows the last known area until it has a fix', async () => {
+  const centre = getTestPosition([5000, 0]);
+  updateLastArea(centre);
+  await openMap();
+  expect(getCameraProps().target).toMatchObject({ centre });
 });
 
 test('a fix moves the puck without re-rendering the screen or its map', async () => {
