@@ -27,6 +27,7 @@ export class InMemoryServer {
   private readonly handlers = new Map<string, RequestHandler>();
   readonly requests: RecordedRequest[] = [];
   readonly sockets = new Set<SocketHandlers>();
+  readonly socketMessages: string[] = [];
 
   /** `endpoint` is e.g. "POST /routes". A final "/*" matches any last path segment. */
   setHandler(endpoint: string, handler: RequestHandler): void {
@@ -35,6 +36,24 @@ export class InMemoryServer {
 
   setReply(endpoint: string, reply: Reply): void {
     this.setHandler(endpoint, () => reply);
+  }
+
+  /** Answers the next request to `endpoint` with `reply`, and later ones as before. */
+  setNextReply(endpoint: string, reply: Reply): void {
+    const handler = this.getHandler(endpoint);
+    this.setHandler(endpoint, () => {
+      this.setHandler(endpoint, handler);
+      return reply;
+    });
+  }
+
+  /** Handles each request to `endpoint` at once, but delivers the reply after `delayMs`. */
+  setReplyDelay(endpoint: string, delayMs: number): void {
+    const handler = this.getHandler(endpoint);
+    this.setHandler(endpoint, request => {
+      const reply = handler(request);
+      return new Promise(resolve => setTimeout(() => resolve(reply), delayMs));
+    });
   }
 
   setTimeoutFailure(endpoint: string): void {
@@ -51,6 +70,11 @@ export class InMemoryServer {
     this.sockets.forEach(socket => socket.onMessage(JSON.stringify(event)));
   }
 
+  closeSockets(): void {
+    this.sockets.forEach(socket => socket.onClose());
+    this.sockets.clear();
+  }
+
   readonly sendRequest: AxiosAdapter = async config => {
     const request: RecordedRequest = {
       endpoint: `${config.method?.toUpperCase()} ${config.url?.replace(TEST_API_URL, '')}`,
@@ -58,7 +82,7 @@ export class InMemoryServer {
       body: typeof config.data === 'string' ? JSON.parse(config.data) : undefined,
     };
     this.requests.push(request);
-    const { status = 200, headers = {}, body } = await this.getReply(request);
+    const { status = 200, headers = {}, body } = await this.getHandler(request.endpoint)(request);
     if (config.signal?.aborted) {
       throw new CanceledError();
     }
@@ -73,7 +97,7 @@ export class InMemoryServer {
     this.sockets.add(handlers);
     void Promise.resolve().then(() => this.sockets.has(handlers) && handlers.onOpen());
     return {
-      send: () => undefined,
+      send: message => void this.socketMessages.push(message),
       close: () => {
         if (this.sockets.delete(handlers)) {
           void Promise.resolve().then(handlers.onClose);
@@ -82,10 +106,11 @@ export class InMemoryServer {
     };
   };
 
-  private getReply(request: RecordedRequest): Reply | Promise<Reply> {
-    const handler =
-      this.handlers.get(request.endpoint) ??
-      this.handlers.get(request.endpoint.replace(/[^/]+$/, '*'));
-    return handler?.(request) ?? createErrorReply(503, 'no_handler');
+  private getHandler(endpoint: string): RequestHandler {
+    return (
+      this.handlers.get(endpoint) ??
+      this.handlers.get(endpoint.replace(/[^/]+$/, '*')) ??
+      (() => createErrorReply(503, 'no_handler'))
+    );
   }
 }

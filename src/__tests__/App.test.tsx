@@ -1,12 +1,29 @@
-import { render, screen } from '@testing-library/react-native';
-import { TestServices } from '../../dev/testing/testServices';
-import { App } from '../App';
-import { stopRuntime } from '../runtime';
+import { getScreenName, TestApp } from '../../dev/testing/TestApp';
 
-afterEach(stopRuntime);
+test('a new installation opens on Welcome', async () => {
+  await new TestApp().launch();
 
-test('shows the tabs once the runtime has started', async () => {
-  render(<App services={new TestServices()} />);
+  expect(getScreenName()).toBe('Welcome');
+});
 
-  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+test('the app starts when every stored value is corrupt', async () => {
+  const app = new TestApp();
+  await app.launchSignedIn();
+  const { items } = app.keyValueStorage;
+  items.forEach((value, key) => items.set(key, value.slice(0, 20)));
+
+  await app.restart();
+
+  expect(getScreenName()).toBe('Welcome');
+});
+
+test('the app starts offline when the keychain is unreadable', async () => {
+  const app = new TestApp();
+  await app.launchSignedIn();
+  await app.setOnline(false);
+  jest.spyOn(app.tokenStorage, 'getToken').mockRejectedValue(new Error('Keystore failure'));
+
+  await app.restart();
+
+  expect(getScreenName()).toBe('Map');
 });

@@ -5,7 +5,7 @@ import { organisationRefusalSchema } from '../shared/api/organisationRefusal';
 import { createPersistedStore } from './persistedStore';
 
 const HOUR_MS = 3_600_000;
-const MAX_CACHE_AGE_MS = 7 * 24 * HOUR_MS;
+export const MAX_CACHE_AGE_MS = 7 * 24 * HOUR_MS;
 /** Covers a time sync, or a clock changed by hand at the end of summer time. */
 const MAX_CLOCK_CORRECTION_MS = 2 * HOUR_MS;
 

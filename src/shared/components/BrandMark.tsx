@@ -7,16 +7,16 @@ export function BrandMark({ size }: { size: number }): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
       <Rect width={64} height={64} rx={15} fill={colors.accent} />
-      <G transform="translate(31 32.5) rotate(-22)">
+      <G transform="translate(30 32)">
         <Path
-          d="M10.6 -14A17.5 17.5 0 1 0 10.6 14"
+          d="M9.5 -14A17 17 0 1 0 9.5 14"
           fill="none"
           stroke={colors.background}
           strokeWidth={8}
           strokeLinecap="round"
         />
         <Path
-          d="M22 0L-3.5 8L1 0L-3.5 -8Z"
+          d="M24 0L3 7L7 0L3 -7Z"
           fill={colors.text}
           stroke={colors.text}
           strokeWidth={2}

@@ -74,17 +74,18 @@ export function EmailCodeScreen({ navigation, route }: RootScreenProps<'EmailCod
       </View>
       <CodeInput value={code} isInvalid={isCodeRejected(failure)} onChange={changeCode} />
       <CodeStatus failure={failure} wasResent={resending.isSuccess} />
-      <Button
-        variant="text"
-        label={
-          resendDelayS > 0
-            ? t('auth.code.resendLater', { seconds: resendDelayS })
-            : t('auth.code.resend')
-        }
-        isDisabled={resendDelayS > 0}
-        isLoading={resending.isPending}
-        onPress={() => resending.mutate()}
-      />
+      {resendDelayS > 0 ? (
+        <AppText color="muted" isCentred style={styles.countdown}>
+          {t('auth.code.resendLater', { seconds: resendDelayS })}
+        </AppText>
+      ) : (
+        <Button
+          variant="text"
+          label={t('auth.code.resend')}
+          isLoading={resending.isPending}
+          onPress={() => resending.mutate()}
+        />
+      )}
     </Screen>
   );
 }
@@ -118,4 +119,5 @@ function isCodeRejected(failure: SignInFailure | null): boolean {
 
 const styles = StyleSheet.create({
   introduction: { marginBottom: spacing.lg },
+  countdown: { paddingVertical: spacing.md },
 });

@@ -45,9 +45,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '20%',
+    minWidth: '21%',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1.5,
