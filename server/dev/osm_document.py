@@ -1,17 +1,17 @@
 """A builder of OpenStreetMap XML from positions in metres, for the sample town and for tests."""
 
 import math
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable
 from dataclasses import dataclass
 from pathlib import Path
 from xml.etree.ElementTree import Element, ElementTree, SubElement
 
+from clearway.road_rules.roads import Tags
 from clearway.schemas import Position
 
 METRES_PER_DEGREE = 111_195.0
 COORDINATE_DECIMALS = 7
 
-Tags = Mapping[str, str]
 Offset = tuple[float, float]
 """Metres east and north of an origin."""
 

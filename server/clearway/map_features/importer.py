@@ -66,7 +66,8 @@ class FeatureReader:
         self._pending_overlays: dict[int, list[Row]] = {}
 
     def read_roads(self) -> Iterator[Row]:
-        way_filter = KeyFilter("highway").enable_for(osmium.osm.WAY)
+        way_filter = KeyFilter("highway")
+        way_filter.enable_for(osmium.osm.WAY)
         processor = osmium.FileProcessor(self._osm_path, osmium.osm.NODE | osmium.osm.WAY)
         processor.with_locations().with_filter(EmptyTagFilter()).with_filter(way_filter)
         for entity in processor:

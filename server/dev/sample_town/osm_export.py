@@ -8,7 +8,8 @@ from pathlib import Path
 
 from shapely import LineString, MultiLineString, Point, Polygon, prepare
 
-from dev.osm_document import Offset, OsmDocument, OsmReference, Tags
+from clearway.road_rules.roads import Tags
+from dev.osm_document import Offset, OsmDocument, OsmReference
 from dev.sample_town.geometry import (
     VERTEX_SPACING_M,
     create_curve,

@@ -62,7 +62,8 @@ def load_base_map(session: Session, settings: StorageSettings, map_version: MapV
 def read_features(osm_path: Path) -> Iterator[tuple[list[TileFeature], str | None]]:
     """Yield each object's tile features with its geometry."""
     key_filter = osmium.filter.KeyFilter(*SOURCE_KEYS)
-    line_filter = osmium.filter.KeyFilter(*LINE_KEYS).enable_for(osmium.osm.WAY)
+    line_filter = osmium.filter.KeyFilter(*LINE_KEYS)
+    line_filter.enable_for(osmium.osm.WAY)
     processor = osmium.FileProcessor(osm_path).with_areas(key_filter)
     for entity in processor.with_filter(key_filter).with_filter(line_filter):
         tags = read_tags(entity.tags)
