@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   '@expo',
   '@shopify/flash-list',
   '@sentry/react-native',
+  '@rnmapbox',
   'cheap-ruler',
   'flatqueue',
   'geodesy',

@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: './src/shared/api/generated',
+  // Replacing the directory would detach it from a running Metro's file watcher.
+  output: { path: './src/shared/api/generated', clean: false },
   logs: { file: false, level: 'silent' },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },

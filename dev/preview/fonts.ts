@@ -15,7 +15,9 @@ const FONT_URLS = {
 export async function loadFonts(): Promise<void> {
   await Promise.all(
     Object.entries(FONT_URLS).map(async ([family, url]) => {
-      document.fonts.add(await new FontFace(family, `url("${url}")`).load());
+      // Each family is one weight. Claiming every weight stops the browser synthesising bold.
+      const fontFace = new FontFace(family, `url("${url}")`, { weight: '100 900' });
+      document.fonts.add(await fontFace.load());
     }),
   );
 }
