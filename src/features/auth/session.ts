@@ -46,7 +46,7 @@ export async function signIn(
   await releaseCachedSession().catch(captureUnexpectedError);
   await getServices().tokenStorage.setToken(data.token);
   sessionToken = data.token;
-  useSignInStore.setState({ cachedUser: data.user, isRevoked: false });
+  useSignInStore.setState({ isRevoked: false });
   await openSession(data.user, data.entitlement);
 }
 
@@ -69,6 +69,7 @@ export async function openSession(user: Account, entitlement?: Entitlement): Pro
     stopAuthorisingRequests,
     detachUserStores,
   ]);
+  useSignInStore.setState({ cachedUser: user });
   useSessionStore.setState({ user });
   signOutIfRevoked();
 }

@@ -19,6 +19,7 @@ export const ENTITLEMENT_CHECK_INTERVAL_MS = 15 * 60_000;
 
 /** What has happened since this launch or sign-in. */
 export const useLaunchStore = create(() => ({
+  /** Also set on each return to the foreground, where the cache may have expired unnoticed. */
   isFirstCheckPending: true,
   isGraceDismissed: false,
 }));
@@ -45,7 +46,10 @@ export function startEntitlementChecks(): Unsubscribe {
   return combineUnsubscribes([
     stop,
     () => clearInterval(timer),
-    watchForeground(requestSync),
+    watchForeground(() => {
+      useLaunchStore.setState({ isFirstCheckPending: true });
+      requestSync();
+    }),
     watchLiveEvents(({ type }) => {
       if (type === 'entitlementChanged' || type === 'subscribed') {
         requestSync();

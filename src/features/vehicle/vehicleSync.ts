@@ -4,6 +4,7 @@ import { getErrorStatus } from '../../shared/api/errors';
 import { deleteVehicle, listVehicles, saveVehicle } from '../../shared/api/generated';
 import { startSyncLoop } from '../../shared/api/syncLoop';
 import { combineUnsubscribes, type Unsubscribe } from '../../shared/services/subscription';
+import { watchForeground } from '../../shared/utils/appState';
 import { findVehicle, useVehicleStore, vehicleSchema } from '../../store/vehicleStore';
 import { mergeVehicles } from './utils/mergeVehicles';
 
@@ -18,7 +19,7 @@ export function startVehicleSync(): Unsubscribe {
       requestSync();
     }
   });
-  return combineUnsubscribes([unsubscribe, stop]);
+  return combineUnsubscribes([unsubscribe, watchForeground(requestSync), stop]);
 }
 
 async function syncVehicles(signal: AbortSignal): Promise<void> {

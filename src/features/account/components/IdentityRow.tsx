@@ -12,8 +12,8 @@ export function IdentityRow(): ReactElement | null {
       <ListRow
         icon={isWorkAccount ? 'shield-account-outline' : 'account-outline'}
         iconColor="accent"
-        title={user.email}
-        subtitle={t(isWorkAccount ? 'auth.work.title' : 'auth.personal.title')}
+        title={t(isWorkAccount ? 'auth.work.title' : 'auth.personal.title')}
+        subtitle={user.email}
       />
     )
   );

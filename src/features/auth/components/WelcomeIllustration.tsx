@@ -5,6 +5,8 @@ import { colors } from '../../../shared/constants/theme';
 
 // The town is drawn in plan, on a grid of blocks, and then tilted by this matrix.
 const TILT = { a: 0.92, b: -0.26, c: 0.42, d: 0.62 };
+/** Always wholly visible. The town extends beyond it to fill the rest of the view. */
+const ROUTE_VIEW_BOX = '-170 -180 330 310';
 const BLOCK_SIZE = 72;
 const BLOCK_INDEXES = [-6, -5, -4, -3, -2, -1, 0, 1, 2, 3, 4, 5];
 const PARK_COLOR = '#10302F';
@@ -39,8 +41,7 @@ export function WelcomeIllustration(): ReactElement {
       aria-hidden
       width="100%"
       height="100%"
-      viewBox="-185 -210 390 400"
-      preserveAspectRatio="xMidYMid slice"
+      viewBox={ROUTE_VIEW_BOX}
       style={StyleSheet.absoluteFill}
     >
       <G

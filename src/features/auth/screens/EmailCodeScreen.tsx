@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { RootScreenProps } from '../../../navigation/routes';
+import { captureUnexpectedError } from '../../../shared/api/errors';
 import { requestEmailCode, verifyEmailCode } from '../../../shared/api/generated';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
@@ -28,6 +29,7 @@ export function EmailCodeScreen({ navigation, route }: RootScreenProps<'EmailCod
     mutationFn: (enteredCode: string) =>
       signIn(device => verifyEmailCode({ body: { email, code: enteredCode, device } })),
     onError: error => {
+      captureUnexpectedError(error);
       if (isCodeRejected(getSignInFailure(error))) {
         setCode('');
       }

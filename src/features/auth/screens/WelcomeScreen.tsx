@@ -35,9 +35,11 @@ export function WelcomeScreen(): ReactElement {
             </AppText>
           </View>
           <AppText variant="heading">{t('auth.welcome.headline')}</AppText>
-          <AppText color="secondary" style={styles.summary}>
-            {t('auth.welcome.summary')}
-          </AppText>
+          {!isLandscape && (
+            <AppText color="secondary" style={styles.summary}>
+              {t('auth.welcome.summary')}
+            </AppText>
+          )}
           <WelcomeActions />
         </View>
       </ScrollView>

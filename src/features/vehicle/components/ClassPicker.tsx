@@ -31,7 +31,7 @@ export function ClassPicker({ value, onChange }: ClassPickerProps): ReactElement
             style={[styles.tile, isSelected && styles.selectedTile]}
           >
             <Icon name={VEHICLE_CLASS_ICONS[vehicleClass]} size={30} color={color} />
-            <AppText variant="captionStrong" color={color}>
+            <AppText variant="captionStrong" color={color} isCentred style={styles.label}>
               {t(`vehicle.shortClasses.${vehicleClass}`)}
             </AppText>
           </Touchable>
@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '21%',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
@@ -53,5 +52,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
     backgroundColor: colors.surface,
   },
+  // Keeps the tiles close to equal, while the longest label can grow with the font scale.
+  label: { minWidth: 64 },
   selectedTile: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
 });

@@ -1,1 +1,0 @@
-export { Emitter } from '../../src/shared/utils/Emitter';
