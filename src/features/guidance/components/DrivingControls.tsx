@@ -12,13 +12,17 @@ import { SPEED_DISC_SIZE, SpeedDiscs } from './SpeedDiscs';
 /** The strip under the controls that holds the map's logo and attribution. */
 const ATTRIBUTION_HEIGHT = 30;
 export const CONTROLS_HEIGHT = ATTRIBUTION_HEIGHT + SPEED_DISC_SIZE;
+const REROUTE_ICON = 'directions-fork';
 
 interface DrivingControlsProps {
+  /** Makes each corner one control wide, which leaves the puck uncovered in a narrow area. */
+  isNarrow: boolean;
   isFollowing: boolean;
   onRecentre: () => void;
 }
 
 export const DrivingControls = memo(function DrivingControls({
+  isNarrow,
   isFollowing,
   onRecentre,
 }: DrivingControlsProps) {
@@ -26,7 +30,7 @@ export const DrivingControls = memo(function DrivingControls({
   const isDriving = useGuidance(guidance => !guidance.hasArrived);
   return (
     <View style={styles.controls}>
-      {isDriving && <SpeedDiscs />}
+      {isDriving && <SpeedDiscs isStacked={isNarrow} />}
       <View style={styles.buttons}>
         <View style={styles.buttonRow}>
           {!isFollowing && (
@@ -39,14 +43,7 @@ export const DrivingControls = memo(function DrivingControls({
           )}
           {isDriving && <MuteButton />}
         </View>
-        {isDriving && (
-          <HudChip
-            icon="directions-fork"
-            text={t('guidance.reroute.action')}
-            onPress={requestReroute}
-            style={styles.rerouteButton}
-          />
-        )}
+        {isDriving && <RerouteButton hasText={!isNarrow} />}
       </View>
     </View>
   );
@@ -66,6 +63,16 @@ function MuteButton(): ReactElement {
   );
 }
 
+function RerouteButton({ hasText }: { hasText: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const text = t('guidance.reroute.action');
+  return hasText ? (
+    <HudChip icon={REROUTE_ICON} text={text} onPress={requestReroute} style={styles.rerouteChip} />
+  ) : (
+    <IconButton variant="hud" icon={REROUTE_ICON} label={text} onPress={requestReroute} />
+  );
+}
+
 const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
@@ -78,5 +85,5 @@ const styles = StyleSheet.create({
   },
   buttons: { flex: 1, alignItems: 'flex-end', gap: spacing.sm, pointerEvents: 'box-none' },
   buttonRow: { flexDirection: 'row', gap: spacing.sm },
-  rerouteButton: { alignSelf: 'flex-end' },
+  rerouteChip: { alignSelf: 'flex-end' },
 });

@@ -5,6 +5,7 @@ import { DestinationLayer } from '../../map/components/DestinationLayer';
 import { MapCamera } from '../../map/components/MapCamera';
 import { MapPuck } from '../../map/components/MapPuck';
 import { RouteLayer } from '../../map/components/RouteLayer';
+import { isWaitingAtStart } from '../core/selectors';
 import { useGuidanceStore } from '../runtime/guidanceStore';
 import { getDisplayedDistanceM, getDisplayedPose } from '../utils/displayedPose';
 import { getDrivingCamera, type CameraFrame } from '../utils/drivingCamera';
@@ -40,7 +41,7 @@ export function GuidanceLayers({
       <DestinationLayer destination={destination} />
       <MapPuck
         position={pose}
-        headingDeg={pose.headingDeg}
+        headingDeg={isWaitingAtStart(guidance) ? headingDeg : pose.headingDeg}
         accuracyM={fix?.accuracyM ?? 0}
         isEstimated={guidance.isEstimated || isStale || fix === null}
       />

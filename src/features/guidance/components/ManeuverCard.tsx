@@ -1,41 +1,44 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { roundDistance } from '../../../i18n/units';
 import type { Maneuver } from '../../../shared/api/generated';
 import { AppText } from '../../../shared/components/AppText';
 import { spacing } from '../../../shared/constants/theme';
 import type { Place } from '../../../shared/types/place';
+import { useSettingsStore } from '../../../store/settingsStore';
 import { HudPanel } from '../../map/components/HudPanel';
-import { getFollowingManeuvers } from '../core/prompts';
+import { RoadNumberBadge } from '../../map/components/RoadNumberBadge';
 import { getCurrentManeuver, getDistanceToManeuverM } from '../core/selectors';
 import { useGuidance } from '../hooks/useGuidance';
 import {
   capitaliseSentence,
   formatAction,
   formatDestinationSide,
+  formatExit,
   formatSignpost,
 } from '../text/instructions';
-import { LaneStrip } from './LaneStrip';
-import { CountdownBar, ManeuverDistance, NEAR_MANEUVER_DISTANCE_M } from './ManeuverCountdown';
+import { ManeuverHints } from './ManeuverHints';
 import { ManeuverIcon } from './ManeuverIcon';
 import { RoadTitle } from './RoadTitle';
 
-const ICON_SIZE = 76;
-const FOLLOWING_ICON_SIZE = 28;
+const ICON_SIZE = 80;
 
-export const ManeuverCard = memo(function ManeuverCard({ destination }: { destination: Place }) {
+interface ManeuverCardProps {
+  destination: Place;
+  includesHints: boolean;
+}
+
+export const ManeuverCard = memo(function ManeuverCard({
+  destination,
+  includesHints,
+}: ManeuverCardProps) {
   const { t } = useTranslation();
-  const view = useGuidance(guidance => ({
-    maneuver: getCurrentManeuver(guidance),
-    followingManeuver: getFollowingManeuvers(guidance)[0],
-    isNear: getDistanceToManeuverM(guidance) <= NEAR_MANEUVER_DISTANCE_M,
-    hasArrived: guidance.hasArrived,
-  }));
-  if (!view) {
+  const maneuver = useGuidance(getCurrentManeuver);
+  if (!maneuver) {
     return null;
   }
-  const { maneuver, followingManeuver, isNear, hasArrived } = view;
-  const hasLanes = maneuver.lanes.length > 0;
+  const isDestination = maneuver.type === 'arrive';
   return (
     <HudPanel role="region" aria-label={t('guidance.card.label')} style={styles.card}>
       <View style={styles.mainRow}>
@@ -43,67 +46,65 @@ export const ManeuverCard = memo(function ManeuverCard({ destination }: { destin
           <ManeuverIcon maneuver={maneuver} size={ICON_SIZE} />
         </View>
         <View style={styles.text}>
-          {hasArrived ? (
-            <AppText variant="display" color="success">
-              {t('guidance.card.arrived')}
-            </AppText>
-          ) : (
+          <View style={styles.distanceRow}>
             <ManeuverDistance />
-          )}
-          {maneuver.type === 'arrive' ? (
+            {!isDestination && maneuver.roadNumber !== '' && (
+              <RoadNumberBadge roadNumber={maneuver.roadNumber} />
+            )}
+          </View>
+          {isDestination ? (
             <RoadTitle title={formatDestinationSide(destination, maneuver.side)} />
           ) : (
             <NextRoad maneuver={maneuver} />
           )}
         </View>
       </View>
-      {isNear && (hasLanes || followingManeuver) && (
-        <>
-          <CountdownBar />
-          <View style={styles.hintRow}>
-            {hasLanes && <LaneStrip lanes={maneuver.lanes} />}
-            {followingManeuver && <FollowingManeuver maneuver={followingManeuver} />}
-          </View>
-        </>
-      )}
+      {includesHints && <ManeuverHints variant="row" />}
     </HudPanel>
   );
 });
 
-function NextRoad({ maneuver }: { maneuver: Maneuver }): ReactElement {
+function ManeuverDistance(): ReactElement {
   const { t } = useTranslation();
-  const { roadName, roadNumber, exitNumber } = maneuver;
-  const action =
-    exitNumber === null
-      ? capitaliseSentence(formatAction(maneuver))
-      : t('guidance.card.exit', { exitNumber });
-  const places = formatSignpost(maneuver);
+  const units = useSettingsStore(state => state.units);
+  const distance = useGuidance(guidance => roundDistance(getDistanceToManeuverM(guidance), units));
+  const hasArrived = useGuidance(guidance => guidance.hasArrived);
+  if (!distance?.value) {
+    return (
+      <AppText variant="display" color={hasArrived ? 'success' : 'accent'}>
+        {t(hasArrived ? 'guidance.card.arrived' : 'guidance.card.now')}
+      </AppText>
+    );
+  }
   return (
-    <>
-      <RoadTitle title={roadName || action} roadNumber={roadNumber} />
-      {places !== '' && (
-        <AppText variant="bodyStrong" color="secondary" numberOfLines={1}>
-          {t('guidance.card.towards', { places })}
-        </AppText>
-      )}
-    </>
+    <View accessible style={styles.distance}>
+      <AppText variant="display" color="accent">
+        {distance.value}
+      </AppText>
+      <AppText variant="heading" color="accent">
+        {t(`units.symbols.${distance.unit}`)}
+      </AppText>
+    </View>
   );
 }
 
-function FollowingManeuver({ maneuver }: { maneuver: Maneuver }): ReactElement {
+function NextRoad({ maneuver }: { maneuver: Maneuver }): ReactElement {
   const { t } = useTranslation();
+  const { roadName, exitNumber } = maneuver;
+  const exit = exitNumber === null ? '' : capitaliseSentence(formatExit(exitNumber));
+  const places = formatSignpost(maneuver);
+  const signpost = places && t('guidance.card.towards', { places });
+  const title = roadName || exit || capitaliseSentence(formatAction(maneuver));
+  const details = [exit, signpost].filter(detail => detail !== '' && detail !== title);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('guidance.card.thenLabel', { action: formatAction(maneuver) })}
-      style={styles.following}
-    >
-      <AppText variant="emphasis" color="secondary">
-        {t('guidance.card.then')}
-      </AppText>
-      <ManeuverIcon maneuver={maneuver} size={FOLLOWING_ICON_SIZE} />
-    </View>
+    <>
+      <RoadTitle title={title} />
+      {details.length > 0 && (
+        <AppText variant="bodyStrong" color="secondary" numberOfLines={1}>
+          {details.join(' · ')}
+        </AppText>
+      )}
+    </>
   );
 }
 
@@ -113,17 +114,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   text: { flex: 1 },
-  hintRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  following: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
+  distanceRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  distance: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

@@ -14,10 +14,10 @@ export const SPEED_DISC_SIZE = 72;
 const LIMIT_DISC_SIZE = 50;
 const KPH_PER_MPS = 3.6;
 
-export function SpeedDiscs(): ReactElement {
+export function SpeedDiscs({ isStacked }: { isStacked: boolean }): ReactElement {
   const units = useSettingsStore(state => state.units);
   return (
-    <View style={styles.discs}>
+    <View style={[styles.discs, isStacked && styles.stackedDiscs]}>
       <CurrentSpeed units={units} />
       <SpeedLimit units={units} />
     </View>
@@ -65,6 +65,7 @@ function SpeedLimit({ units }: { units: Units }): ReactElement | null {
 
 const styles = StyleSheet.create({
   discs: { flexDirection: 'row', alignItems: 'center', gap: 6, pointerEvents: 'none' },
+  stackedDiscs: { flexDirection: 'column-reverse' },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,20 +8,45 @@ import { usePositionStore } from '../../../store/positionStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { useTripStore } from '../../../store/tripStore';
 import { HudChip } from '../../map/components/HudChip';
+import { useMeasuredHeight } from '../../map/hooks/useMeasuredHeight';
 import { isLowAccuracy } from '../../map/position/fixRules';
 import { openLocationSettings } from '../../map/position/locationPermission';
+import { formatDirection } from '../../map/utils/positionText';
+import { getPointAt } from '../../routing/routeLine';
+import { isWaitingAtStart } from '../core/selectors';
 import { useGuidance } from '../hooks/useGuidance';
 import { useGuidanceStore } from '../runtime/guidanceStore';
+import { ManeuverHints } from './ManeuverHints';
 
-/** In order of urgency. */
-export const StatusChips = memo(function StatusChips({ route }: { route: Route }) {
+interface StatusChipsProps {
+  route: Route;
+  includesHints: boolean;
+  /** A narrow area has room for the route's standing notices only while nothing is more urgent. */
+  isNarrow: boolean;
+}
+
+export const StatusChips = memo(function StatusChips({
+  route,
+  includesHints,
+  isNarrow,
+}: StatusChipsProps) {
+  const [urgentHeight, handleUrgentLayout] = useMeasuredHeight();
+  const hasUrgentChips = urgentHeight > 0;
   return (
-    <View style={styles.chips}>
-      <ExemptionChips />
-      <RerouteChip />
-      <PositionChip />
-      <RouteChips route={route} />
-    </View>
+    <>
+      <View onLayout={handleUrgentLayout} style={styles.chips}>
+        {includesHints && <ManeuverHints variant="panel" />}
+        <ExemptionChips />
+        <RerouteChip />
+        <PositionChip />
+        <DepartureChip />
+      </View>
+      {!(isNarrow && hasUrgentChips) && (
+        <View style={[styles.chips, hasUrgentChips && styles.lowerChips]}>
+          <RouteChips route={route} />
+        </View>
+      )}
+    </>
   );
 });
 
@@ -94,6 +119,18 @@ function PositionChip(): ReactElement | null {
   ) : null;
 }
 
+function DepartureChip(): ReactElement | null {
+  const { t } = useTranslation();
+  const headingDeg = useGuidance(guidance =>
+    isWaitingAtStart(guidance) ? getPointAt(guidance.line, guidance.distanceM).headingDeg : null,
+  );
+  if (headingDeg === null) {
+    return null;
+  }
+  const text = t('guidance.chips.setOff', { direction: formatDirection(headingDeg).toLowerCase() });
+  return <HudChip icon="compass-outline" iconColor="accent" text={text} />;
+}
+
 function RouteChips({ route }: { route: Route }): ReactElement {
   const { t } = useTranslation();
   const units = useSettingsStore(state => state.units);
@@ -118,4 +155,5 @@ function RouteChips({ route }: { route: Route }): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
+  lowerChips: { marginTop: spacing.sm },
 });

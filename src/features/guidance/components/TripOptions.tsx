@@ -13,6 +13,7 @@ import {
   useTripStore,
   type Trip,
 } from '../../../store/tripStore';
+import { useMapLayout } from '../../map/hooks/useMapLayout';
 import { EXEMPTIONS_ICON } from '../../vehicle/icons';
 import { clearBlockedRoads, reportRoadBlocked } from '../runtime/rerouteTriggers';
 import { TurnList } from './TurnList';
@@ -25,6 +26,7 @@ interface TripOptionsProps {
 export function TripOptions({ trip, onClose }: TripOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { patientMode, avoidTraffic } = useTripStore();
+  const { isDocked } = useMapLayout();
   const areExemptionsAllowed = trip.profile.useExemptions;
   const blockedRoadCount = trip.blockedPositions.length;
 
@@ -34,10 +36,10 @@ export function TripOptions({ trip, onClose }: TripOptionsProps): ReactElement {
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, isDocked && styles.dockedContent]}>
       <Button
         variant="secondary"
-        icon="boom-gate-alert-outline"
+        icon="sign-caution"
         label={t('guidance.options.roadBlocked')}
         onPress={handleRoadBlocked}
       />
@@ -81,5 +83,6 @@ export function TripOptions({ trip, onClose }: TripOptionsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: spacing.lg },
+  content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  dockedContent: { paddingHorizontal: spacing.sm },
 });

@@ -32,7 +32,11 @@ export function TripSheet({
   const { isDocked, insets, panelFrame } = useMapLayout();
   const hasDetails = details !== null;
   const openHeight = hasDetails && !isDocked ? detailsHeight : 0;
-  const { gesture, isDragging, heightStyle } = useSheetDrag({ isOpen, openHeight, onOpenChange });
+  const { gesture, pressHandlers, isDragging, heightStyle } = useSheetDrag({
+    isOpen,
+    openHeight,
+    onOpenChange,
+  });
   return (
     <>
       <View
@@ -46,7 +50,7 @@ export function TripSheet({
               <Touchable
                 aria-label={t('guidance.sheet.toggle')}
                 aria-expanded={isOpen}
-                onPress={() => onOpenChange(!isOpen)}
+                {...pressHandlers}
                 style={[StyleSheet.absoluteFill, styles.toggle]}
               >
                 <View style={styles.handle} />
@@ -93,7 +97,7 @@ const styles = StyleSheet.create({
   details: { overflow: 'hidden' },
   sidePanel: {
     maxWidth: sizes.dockedPanelWidth,
-    margin: spacing.sm,
+    margin: spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.sheet,
     borderWidth: 1,

@@ -1,6 +1,9 @@
 import type { Maneuver } from '../../../shared/api/generated';
+import { isMoving } from '../../map/position/fixRules';
 import { getItemAt } from '../../routing/sortedArrays';
 import type { GuidanceState } from './types';
+
+const MAX_START_DISTANCE_M = 20;
 
 export function getSpeedMps(state: GuidanceState): number {
   return state.lastFix?.speedMps ?? 0;
@@ -8,6 +11,14 @@ export function getSpeedMps(state: GuidanceState): number {
 
 export function isOnRoute(state: GuidanceState): boolean {
   return state.hasJoinedRoute && state.deviationStartedAt === null && !state.hasArrived;
+}
+
+/** A route from a standstill can start in either direction, so the vehicle may face against it. */
+export function isWaitingAtStart(state: GuidanceState): boolean {
+  const { lastFix, distanceM } = state;
+  return (
+    isOnRoute(state) && distanceM <= MAX_START_DISTANCE_M && lastFix !== null && !isMoving(lastFix)
+  );
 }
 
 export function getCurrentManeuver({ route, maneuverIndex }: GuidanceState): Maneuver {

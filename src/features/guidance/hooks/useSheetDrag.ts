@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -24,6 +24,8 @@ interface SheetDragOptions {
 
 interface SheetDrag {
   gesture: PanGesture;
+  /** For the button that toggles the sheet. It ignores the release that ends a drag. */
+  pressHandlers: { onPressIn: () => void; onPress: () => void };
   isDragging: boolean;
   heightStyle: AnimatedStyle<ViewStyle>;
 }
@@ -33,9 +35,12 @@ export function useSheetDrag({ isOpen, openHeight, onOpenChange }: SheetDragOpti
   const restingHeight = isOpen ? openHeight : 0;
   const height = useSharedValue(restingHeight);
   const [isDragging, setIsDragging] = useState(false);
+  const hasDraggedRef = useRef(false);
 
   useEffect(() => {
-    if (!isDragging) {
+    if (isDragging) {
+      hasDraggedRef.current = true;
+    } else {
       height.set(withTiming(restingHeight, { duration: SETTLE_DURATION_MS }));
     }
   }, [height, isDragging, restingHeight]);
@@ -60,6 +65,16 @@ export function useSheetDrag({ isOpen, openHeight, onOpenChange }: SheetDragOpti
     [height, onOpenChange, openHeight, restingHeight],
   );
 
+  const pressHandlers = {
+    onPressIn: () => {
+      hasDraggedRef.current = false;
+    },
+    onPress: () => {
+      if (!hasDraggedRef.current) {
+        onOpenChange(!isOpen);
+      }
+    },
+  };
   const heightStyle = useAnimatedStyle<ViewStyle>(() => ({ height: height.get() }));
-  return { gesture, isDragging, heightStyle };
+  return { gesture, pressHandlers, isDragging, heightStyle };
 }

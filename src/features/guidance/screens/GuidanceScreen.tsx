@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { spacing } from '../../../shared/constants/theme';
 import { endTrip, useTripStore, type Trip } from '../../../store/tripStore';
 import { AppMap } from '../../map/components/AppMap';
 import { useCameraFollowing } from '../../map/hooks/useCameraFollowing';
-import { useMapLayout } from '../../map/hooks/useMapLayout';
-import { useMeasuredHeight } from '../../map/hooks/useMeasuredHeight';
-import { CONTROLS_HEIGHT, DrivingControls } from '../components/DrivingControls';
+import { DrivingControls } from '../components/DrivingControls';
 import { GuidanceLayers } from '../components/GuidanceLayers';
 import { ManeuverCard } from '../components/ManeuverCard';
 import { StatusChips } from '../components/StatusChips';
@@ -17,9 +15,7 @@ import { TripSheet } from '../components/TripSheet';
 import { TripSummary } from '../components/TripSummary';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { useGuidance } from '../hooks/useGuidance';
-
-/** Room for a card with lanes, so that the open sheet's switches stay put when lanes appear. */
-const RESERVED_CARD_HEIGHT = 180;
+import { useGuidanceLayout } from '../hooks/useGuidanceLayout';
 
 export function GuidanceScreen(): ReactElement | null {
   const trip = useTripStore(state => state.trip);
@@ -34,18 +30,8 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [dialog, setDialog] = useState<'end' | 'share' | null>(null);
   const { isFollowing, stopFollowing, resumeFollowing } = useCameraFollowing();
-
-  const { width, height } = useWindowDimensions();
-  const { insets, panelFrame, getCoveredEdges } = useMapLayout();
-  const [cardHeight, handleCardLayout] = useMeasuredHeight();
-  const [chipsHeight, handleChipsLayout] = useMeasuredHeight();
-  const [summaryHeight, handleSummaryLayout] = useMeasuredHeight();
-  const mapArea = getCoveredEdges({
-    top: insets.top + cardHeight,
-    bottom: insets.bottom + summaryHeight,
-  });
-  const coveredEdges = { ...mapArea, top: mapArea.top + chipsHeight };
-  const openSheetTop = insets.top + Math.max(cardHeight, RESERVED_CARD_HEIGHT) + spacing.sm;
+  const layout = useGuidanceLayout();
+  const { isDocked, mapArea } = layout;
 
   const closeSheet = () => setIsSheetOpen(false);
   const closeDialog = () => setDialog(null);
@@ -61,18 +47,22 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
       >
         <GuidanceLayers
           destination={destination}
-          frame={{ width, height, coveredEdges, controlsHeight: CONTROLS_HEIGHT }}
+          frame={layout.cameraFrame}
           isFollowing={isFollowing}
         />
       </AppMap>
-      <View onLayout={handleCardLayout} style={[styles.card, panelFrame, { top: insets.top }]}>
-        <ManeuverCard destination={destination} />
+      <View onLayout={layout.handleCardLayout} style={[styles.card, layout.cardFrame]}>
+        <ManeuverCard destination={destination} includesHints={!isDocked} />
       </View>
       <View style={[styles.mapArea, mapArea]}>
-        <View onLayout={handleChipsLayout} style={styles.chips}>
-          <StatusChips route={route} />
+        <View onLayout={layout.handleChipsLayout} style={styles.chips}>
+          <StatusChips route={route} includesHints={isDocked} isNarrow={layout.isMapAreaNarrow} />
         </View>
-        <DrivingControls isFollowing={isFollowing} onRecentre={resumeFollowing} />
+        <DrivingControls
+          isNarrow={layout.isMapAreaNarrow}
+          isFollowing={isFollowing}
+          onRecentre={resumeFollowing}
+        />
       </View>
       <TripSheet
         summary={
@@ -84,10 +74,10 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
           />
         }
         details={hasArrived ? null : <TripOptions trip={trip} onClose={closeSheet} />}
-        detailsHeight={Math.max(0, height - openSheetTop - mapArea.bottom)}
+        detailsHeight={layout.sheetDetailsHeight}
         isOpen={isSheetOpen}
         onOpenChange={setIsSheetOpen}
-        onSummaryLayout={handleSummaryLayout}
+        onSummaryLayout={layout.handleSummaryLayout}
       />
       {dialog === 'end' && (
         <ConfirmDialog
@@ -107,5 +97,9 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   card: { position: 'absolute', paddingTop: spacing.sm, paddingHorizontal: spacing.md },
   mapArea: { position: 'absolute', pointerEvents: 'box-none' },
-  chips: { paddingTop: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
+  chips: {
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
 });

@@ -20,7 +20,9 @@ export function formatAction(maneuver: Maneuver): string {
     case 'uTurn':
       return t('guidance.actions.uTurn');
     case 'roundabout':
-      return formatRoundaboutAction(maneuver.exitNumber);
+      return maneuver.exitNumber === null
+        ? t('guidance.actions.roundabout.enter')
+        : t('guidance.actions.roundabout.takeExit', { exit: formatExit(maneuver.exitNumber) });
   }
 }
 
@@ -37,13 +39,11 @@ export function formatDestinationSide({ label, street }: Place, side: Side | nul
   return t(`guidance.destinationSide.${side ?? 'ahead'}`, { name });
 }
 
-function formatRoundaboutAction(exitNumber: number | null): string {
-  if (exitNumber === null) {
-    return t('guidance.actions.roundabout.enter');
-  }
+/** Returns e.g. "second exit". */
+export function formatExit(exitNumber: number): string {
   // i18next's ordinal plurals need Intl.PluralRules, which Hermes lacks.
-  const exitOrdinal = t('guidance.ordinals', { returnObjects: true })[exitNumber - 1];
-  return exitOrdinal
-    ? t('guidance.actions.roundabout.ordinalExit', { exitOrdinal })
-    : t('guidance.actions.roundabout.numberedExit', { exitNumber });
+  const exitOrdinal =
+    t('guidance.ordinals', { returnObjects: true })[exitNumber - 1] ??
+    t('guidance.highOrdinal', { exitNumber });
+  return t('guidance.exit', { exitOrdinal });
 }

@@ -206,7 +206,9 @@ describe('traffic', () => {
       roadName: null,
       note: null,
       endsAt: new Date(Date.now() + 60_000).toISOString(),
-      stretches: [{ edgeIndex: 0, delayDs: -1, polyline: encodeTestPath(path) }],
+      stretches: [
+        { edgeIndex: 0, startDm: 0, endDm: 10_000, delayDs: -1, polyline: encodeTestPath(path) },
+      ],
       ...fields,
     };
     useTrafficStore.setState({ conditions: [condition] });

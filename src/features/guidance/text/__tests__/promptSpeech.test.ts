@@ -43,7 +43,7 @@ test.each<[Partial<Maneuver>, string]>([
     'keep left onto the M32, towards London, Bath',
   ],
   [{ type: 'roundabout', exitNumber: 2 }, 'take the second exit at the roundabout'],
-  [{ type: 'roundabout', exitNumber: 9 }, 'take exit 9 at the roundabout'],
+  [{ type: 'roundabout', exitNumber: 9 }, 'take the 9th exit at the roundabout'],
   [{ type: 'uTurn' }, 'make a U-turn'],
   [{ type: 'arrive', side: 'left', roadName: 'Mill Lane' }, 'your destination is on the left'],
 ])('the early alert for %j says "%s"', (fields, expected) => {
