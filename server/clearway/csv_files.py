@@ -22,18 +22,19 @@ DELIMITERS = ",;\t|"
 MAX_HEADER_LINE_NUMBER = 20
 MAX_QUOTED_CELL_LENGTH = 60
 MAX_LISTED_ERROR_COUNT = 10
+DECIMAL_TRANSLATION = str.maketrans(",\N{MINUS SIGN}", ".-")
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 
 RowT = TypeVar("RowT", bound=BaseModel)
 HeaderAliases = Mapping[str, Sequence[str]]
 
 
-def replace_decimal_comma(value: object) -> object:
-    return value.replace(",", ".") if isinstance(value, str) else value
+def normalise_decimal(value: object) -> object:
+    return value.translate(DECIMAL_TRANSLATION) if isinstance(value, str) else value
 
 
 # For quantities below 1,000, where a comma cannot be a thousands separator.
-DECIMAL_COMMA = BeforeValidator(replace_decimal_comma)
+DECIMAL_COMMA = BeforeValidator(normalise_decimal)
 CsvDecimal = Annotated[float, DECIMAL_COMMA]
 
 
@@ -140,6 +141,8 @@ def assume_header(text: str, row_type: type[BaseModel]) -> CsvHeader | None:
 
 def format_cell_error(error: ErrorDetails) -> str:
     reason = error["msg"].removeprefix("Value error, ")
+    if error["type"] == "string_pattern_mismatch":
+        reason = "contains a character that is not allowed"
     if not error["loc"]:
         return reason
     if error["type"] == "missing":
@@ -179,7 +182,9 @@ def read_csv(
     header = find_header(text, row_type, aliases or {}) or assume_header(text, row_type)
     if header is None:
         columns = ", ".join(list_required_fields(row_type))
-        raise InvalidCsvError(f"The file needs a header row with these columns: {columns}.")
+        raise InvalidCsvError(
+            f"The file needs a header row, or a valid first row, with these columns: {columns}."
+        )
     for line_number, cells in split_records(text, header.delimiter):
         if line_number > header.line_number and any(cells) and cells != header.cells:
             yield parse_row(row_type, header, line_number, cells)

@@ -41,6 +41,12 @@ def test_spreadsheet_variants_give_same_row(text):
     assert [row.value for row in read_rows(text)] == [RoadRow(road_name="Mill Lane", width=2.5)]
 
 
+def test_typographic_minus_sign_is_read():
+    [row] = read_rows("road_name;width\nMill Lane;\N{MINUS SIGN}2,5")
+
+    assert row.value.width == -2.5
+
+
 def test_line_numbers_count_multiline_cells():
     rows = read_rows('road_name,width,note\nMill Lane,2,"two\nlines"\nHigh Street,')
 
@@ -56,7 +62,7 @@ def test_row_with_extra_cell_is_an_error():
 @pytest.mark.parametrize(
     ("content", "expected_message"),
     [
-        (b"", "needs a header row with these columns: road_name, width"),
+        (b"", "with these columns: road_name, width"),
         (b"road_name,height\nMill Lane,2", "needs a header row"),
         (b"road_name,Road Name,width\nA,B,2", "more than one road_name column"),
         (b'road_name,width\n"Mill Lane,2\nHigh Street,3', "Line 2 is not valid CSV"),

@@ -108,12 +108,6 @@ select {
   font-size: 0.875rem;
 }
 
-.form-row {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(100%, 160px), 1fr));
-  gap: 16px;
-}
-
 .filters {
   display: flex;
   flex-wrap: wrap;

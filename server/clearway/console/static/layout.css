@@ -325,7 +325,7 @@ a {
     padding: 0 8px;
   }
 
-  .page-header .actions,
+  .page-header .actions:not(:empty),
   .page-header .actions > * {
     display: flex;
     flex-grow: 1;
