@@ -6,6 +6,7 @@ from clearway.auth import trip_tokens
 from clearway.auth.trip_tokens import EntitledUserOrTrip, authorise_trip
 from clearway.organisations.members import remove_member
 from clearway.schemas import Position
+from tests.support.osm import create_street_map
 from tests.support.sign_in import get_error
 
 DESTINATION = {"lat": 51.4605, "lon": -2.58573}
@@ -78,3 +79,21 @@ def test_trip_token_is_not_a_session_token(client, trip_token):
     response = client.get("/account", headers={"Authorization": f"Bearer {trip_token}"})
 
     assert response.status_code == 401
+
+
+def test_member_removed_mid_trip_is_rerouted_on_imported_map(
+    member_client, member, console_client, import_osm
+):
+    osm_map = create_street_map()
+    import_osm(osm_map)
+    dimensions = {"widthM": 1.8, "heightM": 1.5, "lengthM": 4.5, "weightT": 2}
+    profile = {"vehicleClass": "car", "useExemptions": False, "exemptionKinds": [], **dimensions}
+    trip = {"destination": osm_map.get_position("b"), "profile": profile}
+    route = member_client.post("/routes", json=trip | {"origin": osm_map.get_position("a")}).json()
+    console_client.post(f"/console/members/{member.id}/remove")
+
+    reroute = trip | {"origin": osm_map.get_position((50, 0))}
+    headers = {"X-Trip-Token": route["tripToken"]}
+
+    assert member_client.post("/routes", json=reroute, headers=headers).status_code == 200
+    assert get_error(member_client.post("/routes", json=reroute)) == (403, "member_removed")
