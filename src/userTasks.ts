@@ -4,6 +4,7 @@ import { startPositionTracking } from './features/map/position/positionTracking'
 import { startTrafficSync } from './features/routing/trafficSync';
 import { startVehicleSync } from './features/vehicle/vehicleSync';
 import { startPlaceSync } from './features/search/placeSync';
+import { startShareEventSync } from './features/share/shareEventSync';
 import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscription';
 import { deleteUserStores } from './store/persistedStore';
 
@@ -16,6 +17,7 @@ export function startUserTasks(): Unsubscribe {
     startTrafficSync(),
     startGuidance(),
     startPlaceSync(),
+    startShareEventSync(),
   ]);
 }
 

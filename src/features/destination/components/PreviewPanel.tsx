@@ -1,0 +1,102 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { AppText } from '../../../shared/components/AppText';
+import { Touchable } from '../../../shared/components/Touchable';
+import { colors, radii, shadows, spacing } from '../../../shared/constants/theme';
+import { useSheetDrag } from '../../guidance/hooks/useSheetDrag';
+import { useMapLayout } from '../../map/hooks/useMapLayout';
+
+interface PreviewPanelProps {
+  /** Replaces `children` while the panel is collapsed. */
+  title: string;
+  children: ReactNode;
+  /** Stays visible however much `children` scroll. */
+  actions: ReactNode;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** A bottom sheet that collapses to show more of the map, or a column at the left when docked. */
+export function PreviewPanel({
+  title,
+  children,
+  actions,
+  onLayout,
+}: PreviewPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { isDocked, insets, panelFrame } = useMapLayout();
+  const [isOpen, setIsOpen] = useState(true);
+  const { gesture, pressHandlers } = useSheetDrag({
+    isOpen,
+    openHeight: 0,
+    onOpenChange: setIsOpen,
+  });
+  return (
+    <View style={[styles.frame, panelFrame, { top: insets.top }]}>
+      <View
+        role="region"
+        aria-label={t('destination.panel')}
+        onLayout={onLayout}
+        style={[
+          styles.panel,
+          isDocked ? styles.dockedPanel : styles.bottomPanel,
+          { paddingBottom: Math.max(insets.bottom, spacing.md) },
+        ]}
+      >
+        {!isDocked && (
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false}>
+              <Touchable
+                aria-label={t('destination.toggleDetails')}
+                aria-expanded={isOpen}
+                hitSlop={spacing.lg}
+                {...pressHandlers}
+                style={styles.toggle}
+              >
+                <View style={styles.handle} />
+                {!isOpen && (
+                  <AppText variant="heading" numberOfLines={1}>
+                    {title}
+                  </AppText>
+                )}
+              </Touchable>
+            </View>
+          </GestureDetector>
+        )}
+        {(isOpen || isDocked) && (
+          <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        <View style={styles.actions}>{actions}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', bottom: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  panel: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.background,
+    boxShadow: shadows.overMap,
+  },
+  bottomPanel: { maxHeight: '66%' },
+  dockedPanel: { maxHeight: '99%', paddingTop: spacing.md },
+  toggle: { paddingHorizontal: spacing.lg },
+  handle: {
+    width: 44,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    marginBottom: spacing.sm + 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.handle,
+  },
+  content: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg },
+  actions: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+});

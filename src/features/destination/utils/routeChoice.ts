@@ -1,0 +1,14 @@
+import type { Route, RouteResponse } from '../../../shared/api/generated';
+
+export type RouteChoice = 'exempt' | 'nonExempt';
+
+/** The two routes of a response are equal unless one uses an exemption. */
+export function hasTwoRoutes({ exempt }: RouteResponse): boolean {
+  return exempt.exemptionsUsed.length > 0;
+}
+
+/** Returns the distinct routes of `response`, the chosen one first. */
+export function listRoutes(response: RouteResponse, choice: RouteChoice): Route[] {
+  const otherRoute = choice === 'exempt' ? response.nonExempt : response.exempt;
+  return hasTwoRoutes(response) ? [response[choice], otherRoute] : [response[choice]];
+}

@@ -1,0 +1,89 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { ModalSheet } from '../../../shared/components/ModalSheet';
+import { Notice } from '../../../shared/components/Notice';
+import { spacing } from '../../../shared/constants/theme';
+import { getServices } from '../../../shared/services/services';
+import { RoadNumberBadge } from '../../map/components/RoadNumberBadge';
+import { formatAccuracy, formatRoadName } from '../../map/utils/positionText';
+import { useCrewLocation } from '../hooks/useCrewLocation';
+import { useLocationCard } from '../hooks/useLocationCard';
+import { formatCardHeading, formatFixTime, type CrewLocation } from '../locationCard';
+import { createLocationMessage } from '../shareMessages';
+import { LocationFields } from './LocationFields';
+import { ShareButtons } from './ShareButtons';
+
+/** The crew's position, to read out, share or copy. Visible while mounted. */
+export function ShareLocationSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const location = useCrewLocation();
+
+  useEffect(() => getServices().crashReporter.addBreadcrumb('share.opened'), []);
+
+  return location ? (
+    <LocationCardSheet location={location} onClose={onClose} />
+  ) : (
+    <ModalSheet title={t('map.shareLocation')} onClose={onClose}>
+      <Notice tone="caution" icon="crosshairs-question" message={t('share.noPosition')} />
+    </ModalSheet>
+  );
+}
+
+interface LocationCardSheetProps {
+  location: CrewLocation;
+  onClose: () => void;
+}
+
+function LocationCardSheet({ location, onClose }: LocationCardSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const card = useLocationCard(location);
+  return (
+    <ModalSheet
+      title={t('map.shareLocation')}
+      header={<CardHeader {...card} />}
+      footer={<ShareButtons message={createLocationMessage(card)} onShared={onClose} />}
+      onClose={onClose}
+    >
+      {card.caution && <Notice tone="caution" message={t(`share.cautions.${card.caution}`)} />}
+      <LocationFields card={card} />
+    </ModalSheet>
+  );
+}
+
+function CardHeader({ fix, road, headingDeg }: CrewLocation): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <View style={styles.overline}>
+        <AppText role="heading" variant="overline" color="muted">
+          {t('map.shareLocation')}
+        </AppText>
+        <AppText variant="caption" color="secondary">
+          {`${formatFixTime(fix)} · ${formatAccuracy(fix.accuracyM)}`}
+        </AppText>
+      </View>
+      <View style={styles.road}>
+        <AppText variant="title" style={styles.roadName}>
+          {road ? formatRoadName(road) : t('share.roadUnknown')}
+        </AppText>
+        {road?.name && road.roadNumber ? <RoadNumberBadge roadNumber={road.roadNumber} /> : null}
+      </View>
+      <AppText variant="heading" color="accent">
+        {headingDeg === null ? t('map.headingUnknown') : formatCardHeading(headingDeg)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginBottom: spacing.xs,
+  },
+  road: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  roadName: { flexShrink: 1 },
+});

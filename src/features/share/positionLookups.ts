@@ -1,0 +1,65 @@
+import { captureUnexpectedError, getErrorCode, isConnectionError } from '../../shared/api/errors';
+import { findNearestAddress, getThreeWords, type Position } from '../../shared/api/generated';
+import { getTrip } from '../../store/tripStore';
+
+/** Weak signal counts as offline, so these lookups wait less than other requests. */
+const LOOKUP_TIMEOUT_MS = 3_000;
+
+/** Something that describes a position, or the reason why it is missing. */
+export type Lookup<Value> =
+  | { status: 'found'; value: Value }
+  | { status: 'pending' | 'absent' | 'offline' | 'failed'; value?: undefined };
+
+export const PENDING_LOOKUP = { status: 'pending' } as const;
+
+export interface NearbyAddress {
+  address: string;
+  distanceM: number;
+}
+
+export function createLookup<Value>(value: Value | null): Lookup<Value> {
+  return value === null ? { status: 'absent' } : { status: 'found', value };
+}
+
+export function lookUpNearestAddress(
+  position: Position,
+  signal: AbortSignal,
+): Promise<Lookup<NearbyAddress>> {
+  return settleLookup(loadNearestAddress(position, signal));
+}
+
+export function lookUpClearwayWords(
+  position: Position,
+  signal: AbortSignal,
+): Promise<Lookup<string>> {
+  const request = getThreeWords(createRequestOptions(position, signal));
+  return settleLookup(request.then(({ data }) => data.words));
+}
+
+/** The only function that decides where nearest addresses come from. */
+async function loadNearestAddress(
+  position: Position,
+  signal: AbortSignal,
+): Promise<NearbyAddress | null> {
+  const { data } = await findNearestAddress(createRequestOptions(position, signal));
+  return data.place;
+}
+
+/** The trip token keeps the lookups working if access is revoked during a trip. */
+function createRequestOptions({ lat, lon }: Position, signal: AbortSignal) {
+  const tripToken = getTrip()?.tripToken;
+  const headers = tripToken ? { 'X-Trip-Token': tripToken } : {};
+  return { body: { lat, lon }, headers, signal, timeout: LOOKUP_TIMEOUT_MS };
+}
+
+async function settleLookup<Value>(request: Promise<Value | null>): Promise<Lookup<Value>> {
+  try {
+    return createLookup(await request);
+  } catch (error) {
+    if (getErrorCode(error) === 'three_words_not_found') {
+      return { status: 'absent' };
+    }
+    captureUnexpectedError(error);
+    return { status: isConnectionError(error) ? 'offline' : 'failed' };
+  }
+}
