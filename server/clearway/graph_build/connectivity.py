@@ -13,7 +13,7 @@ MIN_NETWORK_SIZE = 1000
 def measure_components(sources: Integers, targets: Integers, node_count: int) -> Integers:
     """Return the size of each node's strongly connected component."""
     arcs = csr_array(
-        (np.ones(len(sources), np.bool_), (sources, targets)), (node_count, node_count)
+        (np.ones(len(sources), np.float64), (sources, targets)), (node_count, node_count)
     )
     _, labels = connected_components(arcs, connection="strong")
     return np.bincount(labels)[labels]

@@ -33,8 +33,8 @@ def locate_node_humps(network: Network) -> Records:
 
 def locate_way_humps(network: Network) -> Records:
     """Spread the humps of each calmed way evenly along it, whatever its division into links."""
-    is_calmed = network.way_attributes["has_humps"].any(axis=1)[network.ways["tag_set"]]
-    link_indexes = np.flatnonzero(is_calmed[network.links["way"]])
+    is_calmed = np.logical_or.reduce(network.way_attributes["has_humps"], axis=1)
+    link_indexes = np.flatnonzero(is_calmed[network.ways["tag_set"][network.links["way"]]])
     link_indexes = link_indexes[np.argsort(network.links["file_order"][link_indexes])]
     lengths_dm = network.links["length_dm"][link_indexes]
     _, ways = np.unique(network.links["way"][link_indexes], return_inverse=True)

@@ -43,12 +43,12 @@ def compute_landmarks(
     forward = csr_array((weights, (from_edges, to_edges)), (len(edges), len(edges)))
     backward = forward.T.tocsr()
 
-    sample_ds = dijkstra(forward, indices=landmarks[0])
+    sample_ds = dijkstra(forward, indices=landmarks[:1])
     longest_ds = sample_ds[np.isfinite(sample_ds)].max() * DISTANCE_HEADROOM
     unit_ds = max(math.ceil(longest_ds / MAX_LANDMARK_DISTANCE), 1)
 
     def measure_distances(arcs: csr_array, landmark: int) -> NDArray[np.uint16]:
-        distances = dijkstra(arcs, indices=landmark) / unit_ds
+        distances = dijkstra(arcs, indices=[landmark], min_only=True) / unit_ds
         return np.minimum(distances, MAX_LANDMARK_DISTANCE).astype(np.uint16)
 
     table = np.zeros((len(edges), 2 * LANDMARK_COUNT), np.uint16)

@@ -15,6 +15,8 @@ from clearway.routing.graph_format import (
 )
 
 BEARING_BASELINE_DM = 150
+WGS84_ECCENTRICITY_SQUARED = 0.00669438
+EQUATOR_DM_PER_MICRODEGREE = 1.113195
 
 ROAD_POINT = define_record(node_id="i8", way="i4", tag_set="i4", lat="i4", lon="i4", offset_dm="i4")
 LINK = define_record(
@@ -56,9 +58,9 @@ def collect_points(roads: OsmRoads, way_attributes: Records) -> Records:
         matches = nodes[np.searchsorted(nodes["id"][:-1], points["node_id"])]
         points["tag_set"] = np.where(matches["id"] == points["node_id"], matches["tag_set"], 0)
 
-    is_passable = way_attributes["is_passable"].any(axis=1)[ways["tag_set"]]
+    is_passable = np.logical_or.reduce(way_attributes["is_passable"], axis=1)[ways["tag_set"]]
     is_repeat = ~mark_changes(points["node_id"]) & ~mark_changes(points["way"])
-    return points[is_passable[points["way"]] & ~is_repeat]
+    return points.compress(is_passable[points["way"]] & ~is_repeat)
 
 
 def mark_changes(values: Integers) -> Mask:
@@ -101,11 +103,19 @@ def get_longitude_scales(lats: Integers | Floats) -> Floats:
     return scales
 
 
+def measure_steps_dm(points: Records) -> Floats:
+    """Return each point's distance from the previous one on the ellipsoid, as the app measures."""
+    cosines = get_longitude_scales(points["lat"])
+    flattening = 1 - WGS84_ECCENTRICITY_SQUARED * (1 - cosines**2)
+    north = np.diff(points["lat"], prepend=0) * (1 - WGS84_ECCENTRICITY_SQUARED) / flattening
+    east = np.diff(points["lon"], prepend=0) * cosines
+    steps_dm: Floats = np.hypot(north, east) * EQUATOR_DM_PER_MICRODEGREE / np.sqrt(flattening)
+    return steps_dm
+
+
 def measure_links(links: Records, points: Records) -> None:
     """Fill in the offsets of `points`, and the lengths and bearings of `links`."""
-    north = np.diff(points["lat"], prepend=0)
-    east = np.diff(points["lon"], prepend=0) * get_longitude_scales(points["lat"])
-    step_lengths_dm = np.hypot(north, east) * DM_PER_MICRODEGREE
+    step_lengths_dm = measure_steps_dm(points)
     step_lengths_dm[links["first_point"]] = 0
     # Offsets must ascend strictly, also where two nodes share a position.
     distances_dm = np.cumsum(np.maximum(step_lengths_dm, DM_PER_MICRODEGREE))

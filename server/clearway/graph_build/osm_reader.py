@@ -1,5 +1,6 @@
 """The single pass over the OSM file, which collects roads into flat arrays."""
 
+import re
 from array import array
 from collections import Counter
 from dataclasses import dataclass, field
@@ -7,9 +8,14 @@ from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
-import osmium
-from osmium.osm import Node, Relation, Way
 
+from clearway.graph_build.opl import (
+    OsmObject,
+    parse_member_ids,
+    parse_points,
+    parse_tags,
+    read_objects,
+)
 from clearway.graph_build.tables import InternTable
 from clearway.road_rules.passage import RULE_KEY_PREFIXES
 from clearway.road_rules.roads import Direction, Tags, get_road_class
@@ -20,8 +26,8 @@ from clearway.routing.graph_format import Records
 
 TagSet = tuple[tuple[str, str], ...]
 
-# The byte order, geometry type and point count that precede a line's coordinates.
-WKB_HEADER_HEX_LENGTH = 18
+# Most tagged nodes are addresses and shops, and this rejects them without parsing their tags.
+RULE_KEY_PATTERN = re.compile(rf"[T,](?:{'|'.join(RULE_KEY_PREFIXES)})[:=]")
 
 WAY = np.dtype(
     [(name, np.int64) for name in ("id", "point_count", "tag_set", "name", "number")]
@@ -64,63 +70,47 @@ class OsmRoads:
 def read_roads(osm_path: Path) -> OsmRoads:
     """Read a file that is sorted, has positive ids and holds every node of every way."""
     roads = OsmRoads()
-    wkb_factory = osmium.geom.WKBFactory()
-    processor = (
-        osmium.FileProcessor(osm_path)
-        .with_locations("sparse_file_array")
-        .with_filter(osmium.filter.EmptyTagFilter())
-        .with_filter(osmium.filter.KeyFilter("highway").enable_for(osmium.osm.WAY))
-    )
-    for entity in processor:
-        if isinstance(entity, Node):
-            add_node(roads, entity)
-        elif isinstance(entity, Way):
-            add_way(roads, entity, wkb_factory)
-        elif isinstance(entity, Relation):
-            add_relation(roads, entity)
+    add_by_type = {"n": add_node, "w": add_way, "r": add_relation}
+    for osm_object in read_objects(osm_path):
+        add_by_type[osm_object.type](roads, osm_object)
     return roads
 
 
 def select_rule_tags(tags: Tags) -> TagSet:
-    return tuple(tag for tag in tags.items() if tag[0].partition(":")[0] in RULE_KEY_PREFIXES)
+    return tuple([tag for tag in tags.items() if tag[0].partition(":")[0] in RULE_KEY_PREFIXES])
 
 
-def add_node(roads: OsmRoads, node: Node) -> None:
-    if tag_set := select_rule_tags(dict(node.tags)):
+def add_node(roads: OsmRoads, node: OsmObject) -> None:
+    if RULE_KEY_PATTERN.search(node.tags_field):
+        tag_set = select_rule_tags(parse_tags(node))
         roads.tagged_node_rows.extend((node.id, roads.node_tag_sets.intern(tag_set)))
 
 
-def add_way(roads: OsmRoads, way: Way, wkb_factory: osmium.geom.WKBFactory) -> None:
-    tags = dict(way.tags)
+def add_way(roads: OsmRoads, way: OsmObject) -> None:
+    tags = parse_tags(way)
     if get_road_class(tags) is None:
         return
-    node_ids = [node.ref for node in way.nodes]
-    if len(set(node_ids)) < 2:
-        return
-    # The factory copies all coordinates in one call, which is far faster than a loop over nodes.
-    wkb = wkb_factory.create_linestring(way, osmium.geom.use_nodes.ALL)
-    roads.point_lons_and_lats.frombytes(bytes.fromhex(wkb[WKB_HEADER_HEX_LENGTH:]))
+    node_ids, lons_and_lats = parse_points(way)
     roads.point_node_ids.extend(node_ids)
+    roads.point_lons_and_lats.extend(lons_and_lats)
 
-    texts = [get_road_name(tags), get_road_number(tags)]
-    texts += [get_signpost(tags, direction) for direction in Direction]
+    texts = [get_road_name(tags), get_road_number(tags), "", ""]
+    if any(key.startswith("destination") for key in tags):
+        texts[2:] = [get_signpost(tags, direction) for direction in Direction]
     tag_set = roads.way_tag_sets.intern(select_rule_tags(tags))
     roads.way_rows.extend((way.id, len(node_ids), tag_set, *map(roads.texts.intern, texts)))
 
 
-def add_relation(roads: OsmRoads, relation: Relation) -> None:
-    def list_member_ids(role: str, member_type: str) -> list[int]:
-        return [m.ref for m in relation.members if (m.role, m.type) == (role, member_type)]
-
-    tags = dict(relation.tags)
+def add_relation(roads: OsmRoads, relation: OsmObject) -> None:
+    tags = parse_tags(relation)
     if rules := list(get_turn_rules(tags)):
         roads.unparsed_relation_tags.update(find_unparsed_tags(tags))
         roads.relations.append(
             RestrictionRelation(
                 rules,
-                from_way_ids=list_member_ids("from", "w"),
-                via_node_ids=list_member_ids("via", "n"),
-                via_way_ids=list_member_ids("via", "w"),
-                to_way_ids=list_member_ids("to", "w"),
+                from_way_ids=parse_member_ids(relation, "w", "from"),
+                via_node_ids=parse_member_ids(relation, "n", "via"),
+                via_way_ids=parse_member_ids(relation, "w", "via"),
+                to_way_ids=parse_member_ids(relation, "w", "to"),
             )
         )

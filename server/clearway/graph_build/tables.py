@@ -54,7 +54,7 @@ def expand_ranges(starts: Integers, counts: Integers) -> Integers:
 
 
 def has_flag(records: Records, flag: int) -> Mask:
-    return (records["flags"] & int(flag)).astype(np.bool_)
+    return np.asarray(records["flags"] & int(flag), np.bool_)
 
 
 def set_flag(records: Records, flag: int, where: Mask) -> None:

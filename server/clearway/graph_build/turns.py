@@ -31,7 +31,7 @@ def create_turns(edges: Records, network: Network, rules: RuleTable) -> Records:
     turns = join_edges(edges, network.links)
     tag_sets = network.points["tag_set"][edges["end_point"]]
     directions = has_flag(edges, EdgeFlag.REVERSED).astype(np.int8)
-    nodes = network.node_attributes[tag_sets, directions][turns["from_edge"]]
+    nodes = network.node_attributes[tag_sets, directions].take(turns["from_edge"])
     turns["rule"] = nodes["rule"]
     turns["hump_count"] = nodes["is_hump"]
     turns["is_mini_roundabout"] = nodes["is_mini_roundabout"]
@@ -53,7 +53,7 @@ def create_turns(edges: Records, network: Network, rules: RuleTable) -> Records:
     has_turning_space = ((turns["arm_count"] != 2) | nodes["is_mini_roundabout"]) & (
         (nodes["rule"] == 0) & ~has_flag(edges, EdgeFlag.ONE_WAY)[turns["from_edge"]]
     )
-    return turns[nodes["is_passable"] & (has_turning_space | ~is_u_turn)]
+    return turns.compress(nodes["is_passable"] & (has_turning_space | ~is_u_turn))
 
 
 def join_edges(edges: Records, links: Records) -> Records:
@@ -88,6 +88,21 @@ def compute_durations_ds(edges: Records, turns: Records) -> Integers:
         + turns["is_mini_roundabout"] * MINI_ROUNDABOUT_DURATION_DS
     )
     return durations_ds
+
+
+def drop_needless_u_turns(edges: Records, turns: Records) -> Records:
+    """Drop the U-turns that no cheapest route makes, which spares a search a label for each.
+
+    Driving along an edge and back gains something only if some turn at its start is restricted, or
+    if a vehicle cannot turn round there.
+    """
+    from_edges, to_edges = turns["from_edge"], turns["to_edge"]
+    is_u_turn = edges["link"][from_edges] == edges["link"][to_edges]
+    is_duplicate = has_flag(edges, EdgeFlag.DUPLICATE)
+    is_constrained = (turns["rule"] != 0) | (turns["arm_count"] == 2)
+    is_constrained |= is_duplicate[from_edges] | is_duplicate[to_edges]
+    may_gain = np.isin(edges["start_vertex"], edges["end_vertex"][from_edges[is_constrained]])
+    return turns.compress(~is_u_turn | may_gain[from_edges] | turns["is_mini_roundabout"])
 
 
 def index_turns(edges: Records, turns: Records) -> None:

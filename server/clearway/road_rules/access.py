@@ -132,6 +132,10 @@ def is_through_road(tags: Tags, road_class: RoadClass, direction: Direction) -> 
         return False
     if road_class > RoadClass.SERVICE or admits_buses(tags, direction):
         return True
-    if road_class is RoadClass.PEDESTRIAN:
+    # A service road with a ban is a park road or the like, not a filtered street.
+    is_banned = parse_access(get_public_value(tags, direction) or "yes") is Access.BANNED
+    if road_class is RoadClass.PEDESTRIAN or (
+        is_banned and not admits_emergency_vehicles(tags, direction)
+    ):
         return False
     return get_value(tags, "service") in THROUGH_SERVICES or is_alley(tags)

@@ -23,6 +23,7 @@ TOKEN_PATTERN = re.compile(
     rf"|(?P<time>{TIME}-{TIME})"
     r"|(?P<holiday>[ps]h\b)|(?P<off>off|closed)|(?P<always>24/7)|(?P<end>;)|(?P<unknown>[^\s,:()])"
 )
+ISO_DATE_PATTERN = re.compile(r"(\d{4})-(0[1-9]|1[0-2])-(\d\d)")
 RANGE_DASH_PATTERN = re.compile(r"\s*[-\N{EN DASH}]\s*")
 
 
@@ -64,9 +65,16 @@ def parse_periods(expression: str) -> tuple[Period, ...]:
     return tuple(periods)
 
 
+def normalise_expression(expression: str) -> str:
+    def spell_date(date: re.Match[str]) -> str:
+        return f"{date[1]} {MONTHS[int(date[2]) - 1]} {date[3]}"
+
+    return RANGE_DASH_PATTERN.sub("-", ISO_DATE_PATTERN.sub(spell_date, expression.lower()))
+
+
 def parse_rules(expression: str) -> list[HoursRule]:
     rules = [HoursRule()]
-    for token in TOKEN_PATTERN.finditer(RANGE_DASH_PATTERN.sub("-", expression.lower())):
+    for token in TOKEN_PATTERN.finditer(normalise_expression(expression)):
         kind = token.lastgroup
         is_complete = rules[-1].minute_ranges or rules[-1].is_off
         if kind == "end" or (is_complete and kind in {"date", "weekday", "holiday"}):

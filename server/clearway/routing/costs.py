@@ -38,6 +38,8 @@ class Costing(NamedTuple):
 def get_traffic_delay_ds(overrides: Records, edge: int, start_dm: int, end_dm: int) -> int:
     """Return the delay on a span, or IMPASSABLE if it enters a closure. It may leave one."""
     delay_ds = 0
+    if len(overrides) == 0:
+        return delay_ds
     index = np.searchsorted(overrides["edge"], edge)
     while index < len(overrides) and overrides[index]["edge"] == edge:
         override = overrides[index]
@@ -56,7 +58,7 @@ def count_humps(graph: GraphArrays, edge: int, start_dm: int, end_dm: int) -> in
     hump_count = 0
     first_hump = graph.edge_details[edge]["first_hump"]
     for hump in range(first_hump, first_hump + graph.edges[edge]["hump_count"]):
-        if start_dm <= orient_offset(graph, edge, np.int64(graph.hump_offsets_dm[hump])) <= end_dm:
+        if start_dm <= orient_offset(graph.edges[edge], graph.hump_offsets_dm[hump]) <= end_dm:
             hump_count += 1
     return hump_count
 

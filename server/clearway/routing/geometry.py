@@ -31,16 +31,16 @@ def to_metres(distance_dm: int) -> int:
 
 
 @kernel
-def orient_offset(graph: GraphArrays, edge: int, offset_dm: int) -> int:
-    """Convert an offset along `edge` to one along its points, or back."""
-    record = graph.edges[edge]
-    return record["length_dm"] - offset_dm if record["flags"] & EdgeFlag.REVERSED else offset_dm
+def orient_offset(edge_record: np.void, offset_dm: int) -> int:
+    """Convert an offset along an edge to one along its points, or back."""
+    is_reversed = edge_record["flags"] & EdgeFlag.REVERSED
+    return edge_record["length_dm"] - offset_dm if is_reversed else offset_dm
 
 
 @kernel
 def locate_offset(graph: GraphArrays, edge: int, offset_dm: int) -> tuple[int, int]:
     """Return the latitude and longitude at `offset_dm` along `edge`."""
-    point_offset_dm = orient_offset(graph, edge, offset_dm)
+    point_offset_dm = orient_offset(graph.edges[edge], offset_dm)
     point = graph.edge_details[edge]["first_point"] + 1
     while graph.points[point]["offset_dm"] < point_offset_dm:
         point += 1
@@ -60,7 +60,7 @@ def list_positions(graph: GraphArrays, spans: SpanTable) -> list[tuple[int, int]
         detail = graph.edge_details[edge]
         points = graph.points[detail["first_point"] : detail["first_point"] + detail["point_count"]]
         for point in points[:: -1 if graph.edges[edge]["flags"] & EdgeFlag.REVERSED else 1]:
-            if start_dm < orient_offset(graph, edge, np.int64(point["offset_dm"])) < end_dm:
+            if start_dm < orient_offset(graph.edges[edge], point["offset_dm"]) < end_dm:
                 positions.append((point["lat"], point["lon"]))
         if end_dm > start_dm:
             positions.append(locate_offset(graph, edge, end_dm))

@@ -1,7 +1,8 @@
 """A routing graph in memory, and its storage."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cached_property, lru_cache, partial
 from pathlib import Path
 from typing import NamedTuple
 
@@ -15,6 +16,7 @@ TABLES_FILE_NAME = "graph.json"
 TABLES_ADAPTER = TypeAdapter(GraphTables)
 # The active graph, and the previous one for requests that straddle an import.
 LOADED_GRAPH_COUNT = 2
+CACHED_TEXT_COUNT = 50_000
 
 
 class Span(NamedTuple):
@@ -30,11 +32,14 @@ class Graph:
     arrays: GraphArrays
     tables: GraphTables
 
-    def get_text(self, index: int) -> str:
-        if index == 0:
-            return ""
-        offsets = self.arrays.text_offsets.data
-        return str(self.arrays.text_bytes.data[offsets[index] : offsets[index + 1]], "utf-8")
+    @cached_property
+    def get_text(self) -> Callable[[int], str]:
+        return lru_cache(CACHED_TEXT_COUNT)(partial(decode_text, self.arrays))
+
+
+def decode_text(arrays: GraphArrays, index: int) -> str:
+    start, end = arrays.text_offsets.item(index), arrays.text_offsets.item(index + 1)
+    return arrays.text_bytes[start:end].tobytes().decode()
 
 
 def save_graph(graph: Graph, directory: Path) -> None:

@@ -11,12 +11,16 @@ from clearway.routing.graph_format import define_record
 
 # A label belongs to the traversal whose `generation` it holds, and counts as unset for any other.
 LABEL = define_record(generation="i4", cost="i4", estimate="i4", predecessor="i4")
+# More than the starts, or one edge, can push between two checks of the heap's size.
+HEAP_RESERVE = 1 << 18
 MAX_GENERATION = np.iinfo(np.int32).max
 
 
 class Workspace:
-    def __init__(self, edge_count: int) -> None:
-        self.labels = np.zeros(edge_count, LABEL)
+    def __init__(self, graph: Graph) -> None:
+        # The operating system backs only the pages that a search touches.
+        self.labels = np.zeros(len(graph.arrays.edges), LABEL)
+        self.heap = np.zeros(len(graph.arrays.turns) + 2 * HEAP_RESERVE, np.int64)
         self._generation = 0
 
     def start_generation(self) -> int:
@@ -36,7 +40,7 @@ def acquire_workspace(graph: Graph) -> Iterator[Workspace]:
     try:
         workspace = pool.pop()
     except IndexError:
-        workspace = Workspace(len(graph.arrays.edges))
+        workspace = Workspace(graph)
     try:
         yield workspace
     finally:

@@ -20,7 +20,8 @@ MAX_ANGLE_DEG_BY_SHARPNESS = {
 MAX_STRAIGHT_OVER_DEG = 40
 MIN_U_TURN_DEG = 150
 MAX_CENTRAL_RESERVATION_DM = 300
-MAX_FLARE_LENGTH_DM = 400
+MAX_CONNECTOR_LENGTH_DM = 600
+MIN_FILTER_LANE_TURN_DEG = 60
 MIN_SIDE_OFFSET_DM = 20
 
 SIDE_BY_KEEP_MANEUVER: dict[int, Side | None] = {
@@ -82,15 +83,30 @@ def create_instruction(steps: Sequence[Step], index: int) -> Instruction:
     maneuver = steps[index].maneuver
     angle_deg = measure_angle_deg(steps[index - 1], steps[index])
     if maneuver == TurnManeuver.TURN:
-        turn_type = ManeuverType.TURN_LEFT if angle_deg < 0 else ManeuverType.TURN_RIGHT
-        turn = Instruction(index, index, turn_type, get_side(angle_deg), angle_deg)
-        return find_carriageway_u_turn(steps, turn) or turn
+        return create_turn(steps, index, angle_deg)
     if maneuver in SIDE_BY_KEEP_MANEUVER:
         side = SIDE_BY_KEEP_MANEUVER[maneuver]
-        return Instruction(index, index, ManeuverType.KEEP, side, angle_deg)
+        keep = Instruction(index, index, ManeuverType.KEEP, side, angle_deg)
+        return find_filter_lane_turn(steps, keep) or keep
     if maneuver == TurnManeuver.U_TURN:
         return Instruction(index, index, ManeuverType.U_TURN, Side.RIGHT, 180)
     return create_roundabout_instruction(steps, index)
+
+
+def create_turn(steps: Sequence[Step], index: int, angle_deg: int) -> Instruction:
+    turn_type = ManeuverType.TURN_LEFT if angle_deg < 0 else ManeuverType.TURN_RIGHT
+    turn = Instruction(index, index, turn_type, get_side(angle_deg), angle_deg)
+    return find_carriageway_u_turn(steps, turn) or turn
+
+
+def find_filter_lane_turn(steps: Sequence[Step], keep: Instruction) -> Instruction | None:
+    """Return a turn if `keep` leads onto a short lane that curves into another road."""
+    index = keep.first
+    if index + 1 == len(steps) or steps[index + 1].maneuver or not is_short(steps[index]):
+        return None
+    angle_deg = measure_angle_deg(steps[index - 1], steps[index + 1])
+    is_turn = abs(angle_deg) >= MIN_FILTER_LANE_TURN_DEG and get_side(angle_deg) is keep.side
+    return create_turn(steps, index, angle_deg) if is_turn else None
 
 
 def find_carriageway_u_turn(steps: Sequence[Step], turn: Instruction) -> Instruction | None:
@@ -141,7 +157,7 @@ def is_flare(step: Step) -> bool:
 
 
 def is_short(step: Step) -> bool:
-    return step.end_distance_dm - step.start_distance_dm <= MAX_FLARE_LENGTH_DM
+    return step.end_distance_dm - step.start_distance_dm <= MAX_CONNECTOR_LENGTH_DM
 
 
 def find_onward_road(steps: Sequence[Step], index: int) -> Step:

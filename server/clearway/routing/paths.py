@@ -87,8 +87,8 @@ class PathSearch:
         if not self.approach.is_open:
             return best_path
 
-        unit_ds = self.context.graph.tables.landmark_unit_ds
-        result = search_path(self._create_traversal(), self.approach, unit_ds, max_cost)
+        heap, unit_ds = self.context.workspace.heap, self.context.graph.tables.landmark_unit_ds
+        result = search_path(self._create_traversal(), self.approach, heap, unit_ds, max_cost)
         if result.cost == NOT_FOUND:
             return best_path
         start, end = self._onward_starts[result.start_index], self._open_ends[result.end_index]
@@ -123,4 +123,4 @@ class PathSearch:
         first_spans = [start.lead, start.span] if start.lead else [start.span]
         spans = np.concatenate([np.array(first_spans), *later_spans])
         steps = list_steps(graph.arrays, costing, spans, start.lead is not None, congestion)
-        return Path(cost, spans, steps)
+        return Path(cost, spans, list(map(Step._make, steps)))

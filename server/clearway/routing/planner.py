@@ -51,7 +51,7 @@ def plan_route(context: SearchContext, request: RouteRequest) -> Plan:
     cut_off_edges: set[int] = set()
     is_reachable = None
 
-    destinations = rank_destinations(context.graph, request.destination)
+    destinations = rank_destinations(context.graph, request.destination, context.costing.overrides)
     for destination in select_usable_points(context, destinations):
         ends = [
             Span(snap.edge, 0, snap.offset_dm)
@@ -100,25 +100,26 @@ def select_origin(context: SearchContext, request: RouteRequest) -> Endpoint:
     origin = next(origins, None)
     if origin is None:
         raise NoRouteError("No road near origin admits this profile")
-    if is_on_main_network(origin) or not is_enclosed(context, origin, request):
+    enclosure = find_enclosure(context, origin, request)
+    if not enclosure:
+        return origin
+    destination_snaps = next(rank_destinations(context.graph, request.destination, NO_OVERRIDES))
+    if any(snap.edge in enclosure for snap in destination_snaps):
         return origin
     # The vehicle got in, so the crew knows a way out that the map does not, such as a key.
-    return next(filter(is_on_main_network, origins), origin)
+    outside = (point for point in origins if point.snaps[0].edge not in enclosure)
+    return next((point for point in outside if not find_enclosure(context, point, request)), origin)
 
 
-def is_on_main_network(point: Endpoint) -> bool:
-    return any(snap.flags & EdgeFlag.MAIN_NETWORK for snap in point.snaps)
-
-
-def is_enclosed(context: SearchContext, origin: Endpoint, request: RouteRequest) -> bool:
-    """Return whether, closures aside, `origin` leads to neither the network nor the destination."""
+def find_enclosure(context: SearchContext, origin: Endpoint, request: RouteRequest) -> set[int]:
+    """Return the edges that `origin` leads to, closures aside, or none if it joins the network."""
+    if any(snap.flags & EdgeFlag.MAIN_NETWORK for snap in origin.snaps):
+        return set()
     open_context = context._replace(costing=context.costing._replace(overrides=NO_OVERRIDES))
     search = PathSearch(open_context, list_starts(context, origin, request), [])
-    reachable_edges = search.list_reachable_edges(EdgeFlag.MAIN_NETWORK.value)
-    if context.graph.arrays.edges["flags"].item(reachable_edges[-1]) & EdgeFlag.MAIN_NETWORK:
-        return False
-    destination_snaps = next(rank_destinations(context.graph, request.destination))
-    return not any(snap.edge in reachable_edges for snap in destination_snaps)
+    edges = search.list_reachable_edges(EdgeFlag.MAIN_NETWORK.value).tolist()
+    joins_network = context.graph.arrays.edges["flags"].item(edges[-1]) & EdgeFlag.MAIN_NETWORK
+    return set() if joins_network else set(edges)
 
 
 def list_starts(context: SearchContext, origin: Endpoint, request: RouteRequest) -> list[Start]:

@@ -5,13 +5,14 @@ IEEE 754 defines exactly: the four arithmetic ones, the square root and the floo
 """
 
 import math
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
+from itertools import islice
 from typing import NamedTuple
 
 import numpy as np
 
 from clearway.routing.errors import OutsideCoverageError
-from clearway.routing.geometry import orient_offset, to_microdegrees
+from clearway.routing.geometry import locate_offset, orient_offset, to_microdegrees
 from clearway.routing.graph import Graph
 from clearway.routing.graph_format import (
     DM_PER_M,
@@ -21,7 +22,7 @@ from clearway.routing.graph_format import (
     EdgeFlag,
     GraphArrays,
 )
-from clearway.routing.kernels import kernel
+from clearway.routing.kernels import PlainTuple, inline_kernel, kernel
 from clearway.schemas import Position
 
 COVERAGE_RADIUS_DM = 20_000
@@ -61,7 +62,7 @@ def get_longitude_scale(lat: int) -> float:
     return cosine * DM_PER_MICRODEGREE
 
 
-@kernel
+@inline_kernel
 def project_onto_edge(graph: GraphArrays, edge: int, lat: int, lon: int) -> Snap:
     record, detail = graph.edges[edge], graph.edge_details[edge]
     scale = get_longitude_scale(lat)
@@ -85,7 +86,7 @@ def project_onto_edge(graph: GraphArrays, edge: int, lat: int, lon: int) -> Snap
     return Snap(
         distance_dm=math.floor(math.sqrt(min_square) + 0.5),
         edge=edge,
-        offset_dm=orient_offset(graph, edge, math.floor(offset + 0.5)),
+        offset_dm=orient_offset(graph.edges[edge], math.floor(offset + 0.5)),
         east_dm=math.floor(east + 0.5),
         north_dm=math.floor(north + 0.5),
         direction_east=math.floor(dx * normaliser + 0.5),
@@ -107,8 +108,7 @@ def is_box_within(bounds: np.void, lat: int, lon: int, radius_dm: int) -> bool:
 
 
 @kernel
-def find_snaps(graph: GraphArrays, lat: int, lon: int, radius_dm: int) -> list[Snap]:
-    """Return a snap for each edge within `radius_dm`, in the order of the edges."""
+def find_snaps(graph: GraphArrays, lat: int, lon: int, radius_dm: int) -> Sequence[PlainTuple]:
     snaps = []
     for page in range(len(graph.page_bounds)):
         if not is_box_within(graph.page_bounds[page], lat, lon, radius_dm):
@@ -121,22 +121,39 @@ def find_snaps(graph: GraphArrays, lat: int, lon: int, radius_dm: int) -> list[S
             for edge in range(block * EDGES_PER_BLOCK, end_edge):
                 snap = project_onto_edge(graph, edge, lat, lon)
                 if snap.distance_dm <= radius_dm:
-                    snaps.append(snap)
+                    snaps.append(snap[:])
     return snaps
+
+
+def list_snaps(graph: Graph, position: Position, radius_dm: int) -> Iterator[Snap]:
+    """Yield a snap for each edge within `radius_dm`, closest first."""
+    lat, lon = to_microdegrees(position.lat), to_microdegrees(position.lon)
+    return map(Snap._make, sorted(find_snaps(graph.arrays, lat, lon, radius_dm)))
 
 
 def iterate_snaps(graph: Graph, position: Position, field_name: str) -> Iterator[Snap]:
     """Yield the snaps of `position` from the closest outwards, searching only as far as needed."""
-    lat, lon = to_microdegrees(position.lat), to_microdegrees(position.lon)
     yielded_count = 0
     for radius_dm in SEARCH_RADII_DM:
-        snaps = sorted(find_snaps(graph.arrays, lat, lon, radius_dm))
-        yield from snaps[yielded_count:]
-        yielded_count = len(snaps)
+        for snap in islice(list_snaps(graph, position, radius_dm), yielded_count, None):
+            yielded_count += 1
+            yield snap
     if yielded_count == 0:
         raise OutsideCoverageError(
             f"{field_name} is more than {COVERAGE_RADIUS_DM // DM_PER_M} m from any drivable road"
         )
+
+
+def move_snap(graph: Graph, snap: Snap, offset_dm: int) -> Snap:
+    """Return the snap of the same position at another offset of the same edge."""
+    old_lat, old_lon = locate_offset(graph.arrays, snap.edge, snap.offset_dm)
+    lat, lon = locate_offset(graph.arrays, snap.edge, offset_dm)
+    east_dm = snap.east_dm + math.floor((lon - old_lon) * get_longitude_scale(lat) + 0.5)
+    north_dm = snap.north_dm + math.floor((lat - old_lat) * DM_PER_MICRODEGREE + 0.5)
+    distance_dm = max(math.isqrt(east_dm * east_dm + north_dm * north_dm), snap.distance_dm)
+    return snap._replace(
+        distance_dm=distance_dm, offset_dm=offset_dm, east_dm=east_dm, north_dm=north_dm
+    )
 
 
 def is_same_point(first: Snap, second: Snap) -> bool:

@@ -80,7 +80,7 @@ def probe_approach(traversal: Traversal) -> Approach:
 
         for entry in range(record["first_entry"], record["first_entry"] + record["entry_count"]):
             onward_effects = rule_effects[entries[entry]["rule"]] | rule_effects[record["rule"]]
-            source = np.int64(entries[entry]["from_edge"])
+            source = entries[entry]["from_edge"]
             source_effects = rule_effects[edges[source]["rule"]]
             if (onward_effects | source_effects) & costing.forbidden_effects:
                 continue

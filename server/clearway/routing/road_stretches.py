@@ -2,10 +2,10 @@
 
 from typing import NamedTuple
 
-from clearway.routing.geometry import to_degrees, to_microdegrees
+from clearway.routing.geometry import to_degrees
 from clearway.routing.graph import Graph
 from clearway.routing.graph_format import DM_PER_M, EdgeFlag
-from clearway.routing.projection import Snap, find_snaps, iterate_snaps
+from clearway.routing.projection import Snap, iterate_snaps, list_snaps
 from clearway.schemas import Position
 
 
@@ -25,10 +25,9 @@ def find_road_stretch(graph: Graph, position: Position) -> RoadStretch:
 
 def list_road_stretches(graph: Graph, position: Position, radius_m: float) -> list[RoadStretch]:
     """Return the stretches that come within `radius_m` of `position`, closest first."""
-    lat, lon = to_microdegrees(position.lat), to_microdegrees(position.lon)
     first_points = graph.arrays.edge_details["first_point"]
     snap_by_geometry: dict[int, Snap] = {}
-    for snap in sorted(find_snaps(graph.arrays, lat, lon, round(radius_m * DM_PER_M))):
+    for snap in list_snaps(graph, position, round(radius_m * DM_PER_M)):
         snap_by_geometry.setdefault(first_points.item(snap.edge), snap)
     return [create_stretch(graph, snap) for snap in snap_by_geometry.values()]
 

@@ -1,10 +1,11 @@
 """The request and response of `POST /routes` and `clearway compute-routes`."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, with_config
 
 from clearway.road_rules.lanes import LaneDirection
 from clearway.schemas import ApiModel, Position, UserText
@@ -80,7 +81,10 @@ class Lane(ApiModel):
     is_bus_lane: bool
 
 
-class Maneuver(ApiModel):
+# A route has dozens of manoeuvres and segments, and a dataclass is far cheaper than a model.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class Maneuver:
     index: int
     type: ManeuverType
     road_name: str
@@ -116,7 +120,9 @@ class ExemptionUse(ApiModel):
     """The extent along the route; 0 for a turn or a gate at a single point."""
 
 
-class RouteSegment(ApiModel):
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class RouteSegment:
     """A stretch of constant attributes. It starts where the previous one ends, the first at 0."""
 
     end_distance_m: int

@@ -5,7 +5,6 @@ search continues until every cheapest path is labelled, so the result does not d
 heuristic or on the order of the heap.
 """
 
-import heapq
 from typing import NamedTuple
 
 import numpy as np
@@ -21,7 +20,9 @@ from clearway.routing.costs import (
 from clearway.routing.geometry import SpanTable
 from clearway.routing.graph import Span
 from clearway.routing.graph_format import LANDMARK_COUNT, Records
-from clearway.routing.kernels import kernel
+from clearway.routing.heap import Heap, pop_entry, push_entry
+from clearway.routing.kernels import inline_kernel, kernel
+from clearway.routing.labels import HEAP_RESERVE
 from clearway.routing.reachability import Approach, Traversal
 
 UNREACHED_COST = 2**31 - 1
@@ -52,12 +53,13 @@ def combine_end_landmarks(
     return goal
 
 
-@kernel
+@inline_kernel
 def estimate_distance(landmarks: NDArray[np.uint16], goal: NDArray[np.int32], edge: int) -> int:
-    bound = 0
+    # Numba would widen to 64 bits, which halves the columns that one instruction compares.
+    bound = np.int32(0)
     for column in range(2 * LANDMARK_COUNT):
-        bound = max(bound, landmarks[edge, column] - goal[column])
-    return bound
+        bound = max(bound, np.int32(landmarks[edge, column] - goal[column]))
+    return int(bound)
 
 
 @kernel
@@ -67,7 +69,7 @@ def reset_label(label: np.void, generation: int, estimate: int) -> None:
 
 @kernel
 def search_path(
-    traversal: Traversal, approach: Approach, landmark_unit_ds: int, max_cost: int
+    traversal: Traversal, approach: Approach, heap: Heap, landmark_unit_ds: int, max_cost: int
 ) -> SearchResult:
     """Return the cheapest path that leaves a start's edge and enters an end's edge."""
     graph, costing, starts, ends, labels, generation = traversal
@@ -76,13 +78,13 @@ def search_path(
     goal = combine_end_landmarks(landmarks, ends, landmark_unit_ds)
     outer_penalty_ds = len(approach.layer_ends) * ACCESS_PENALTY_DS
     # An entry is the estimated total cost in its upper 32 bits, and the edge in the lower.
-    heap = [0][:0]
+    heap[0] = 0
 
     def relax_turns(edge: int, cost_at_end: int, predecessor: int) -> None:
         record = edges[edge]
         for index in range(record["first_turn"], record["first_turn"] + record["turn_count"]):
             turn = turns[index]
-            target = np.int64(turn["to_edge"])
+            target = turn["to_edge"]
             effects = rule_effects[turn["rule"]] | rule_effects[edges[target]["rule"]]
             if effects & forbidden_effects:
                 continue
@@ -97,7 +99,7 @@ def search_path(
                 reset_label(label, generation, driving_ds + outer_penalty_ds)
             if cost < label["cost"]:
                 label["cost"], label["predecessor"] = cost, predecessor
-                heapq.heappush(heap, (cost + label["estimate"]) << 32 | target)
+                push_entry(heap, (cost + label["estimate"]) << 32 | target)
             elif cost == label["cost"]:
                 label["predecessor"] = min(label["predecessor"], predecessor)
 
@@ -112,8 +114,8 @@ def search_path(
         relax_turns(start["edge"], start["cost"], index - len(starts))
 
     best = (max_cost, len(ends))
-    while heap and heap[0] >> 32 <= best[0]:
-        entry = heapq.heappop(heap)
+    while 0 < heap[0] < len(heap) - HEAP_RESERVE and heap[1] >> 32 <= best[0]:
+        entry = pop_entry(heap)
         edge = entry & 0xFFFFFFFF
         cost = labels[edge]["cost"]
         if entry >> 32 > cost + labels[edge]["estimate"]:
@@ -126,6 +128,8 @@ def search_path(
             edge_cost = get_span_cost(graph, costing, edge, 0, edges[edge]["length_dm"])
         if edge_cost != IMPASSABLE:
             relax_turns(edge, cost + edge_cost, edge)
+    if heap[0] >= len(heap) - HEAP_RESERVE:
+        raise OverflowError("heap is full")
     return trace_predecessors(traversal, best[0], best[1])
 
 

@@ -60,9 +60,10 @@ def plan_both_routes(
     with acquire_workspace(graph) as workspace:
         context = SearchContext(graph, workspace, costing, traffic.congestion)
         exempt = plan_route(context, request)
+        if costing.forbidden_effects == FORBIDDEN_TO_PUBLIC:
+            return exempt, exempt
         # In patient mode an unused exemption still matters: it tightens the humpless allowance.
-        may_differ = request.patient_mode or uses_exemption(exempt.path.steps)
-        if costing.forbidden_effects == FORBIDDEN_TO_PUBLIC or not may_differ:
+        if not request.patient_mode and not uses_exemption(exempt.path.steps):
             return exempt, exempt
         public_costing = costing._replace(forbidden_effects=FORBIDDEN_TO_PUBLIC)
         try:

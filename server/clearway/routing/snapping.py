@@ -12,7 +12,7 @@ from itertools import takewhile, tee
 
 from clearway.road_rules.roads import RoadClass
 from clearway.routing.graph import Graph
-from clearway.routing.graph_format import EdgeFlag
+from clearway.routing.graph_format import EdgeFlag, Records
 from clearway.routing.projection import (
     SAME_POINT_TOLERANCE_DM,
     UNIT_VECTOR_LENGTH,
@@ -21,6 +21,7 @@ from clearway.routing.projection import (
     iterate_snaps,
 )
 from clearway.routing.schemas import RouteDestination, RouteOrigin
+from clearway.routing.traffic_overrides import add_closure_snaps
 
 CARRIAGEWAY_HALF_WIDTH_DM = 80
 ALLEY_HALF_WIDTH_DM = 30
@@ -53,9 +54,13 @@ def rank_origins(graph: Graph, origin: RouteOrigin) -> Iterator[list[Snap]]:
     return rank_points(snaps, lambda snap: get_heading_penalty_dm(snap, east, north))
 
 
-def rank_destinations(graph: Graph, destination: RouteDestination) -> Iterator[list[Snap]]:
+def rank_destinations(
+    graph: Graph, destination: RouteDestination, overrides: Records
+) -> Iterator[list[Snap]]:
     """Yield the points where the vehicle may stop, best first, each as the snaps that share it."""
     snaps = iterate_snaps(graph, destination.entrance or destination, "destination")
+    if len(overrides):
+        snaps = add_closure_snaps(graph, snaps, overrides)
     street_key = "" if destination.entrance else normalise_street(destination.street or "")
     is_address = bool(destination.street or destination.entrance)
 

@@ -1,17 +1,19 @@
 """Closures and congestion as a sparse list of spans, which a search consults beside the graph."""
 
-from collections.abc import Iterable, Sequence
+import heapq
+from bisect import bisect_left
+from collections.abc import Iterable, Iterator, Sequence
 from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
 
 from clearway.routing.costs import IMPASSABLE, OVERRIDE, get_free_flow_duration_ds
-from clearway.routing.geometry import orient_offset, to_microdegrees
+from clearway.routing.geometry import orient_offset
 from clearway.routing.graph import Graph
 from clearway.routing.graph_format import KPH_PER_MPS, EdgeFlag, GraphArrays, Records
 from clearway.routing.kernels import kernel
-from clearway.routing.projection import find_snaps, is_same_point
+from clearway.routing.projection import Snap, is_same_point, list_snaps, move_snap
 from clearway.routing.segment_speeds import SegmentSpeed
 from clearway.schemas import Position
 
@@ -47,8 +49,8 @@ NO_TRAFFIC = Traffic()
 def create_override(
     graph: GraphArrays, edge: int, points: tuple[int, int], speed_kph: int
 ) -> TrafficOverride:
-    start_dm = orient_offset(graph, edge, np.int64(graph.points[points[0]]["offset_dm"]))
-    end_dm = orient_offset(graph, edge, np.int64(graph.points[points[1]]["offset_dm"]))
+    start_dm = orient_offset(graph.edges[edge], graph.points[points[0]]["offset_dm"])
+    end_dm = orient_offset(graph.edges[edge], graph.points[points[1]]["offset_dm"])
     if speed_kph == 0:
         return TrafficOverride(edge, start_dm, end_dm, IMPASSABLE)
     free_flow_ds = get_free_flow_duration_ds(graph.edges[edge], start_dm, end_dm)
@@ -128,8 +130,7 @@ def add_blocked_positions(
     """Return `overrides` with a closure of no length on the road closest to each position."""
     closures = []
     for position in positions:
-        lat, lon = to_microdegrees(position.lat), to_microdegrees(position.lon)
-        snaps = sorted(find_snaps(graph.arrays, lat, lon, MAX_BLOCKED_POSITION_DISTANCE_DM))
+        snaps = list(list_snaps(graph, position, MAX_BLOCKED_POSITION_DISTANCE_DM))
         closures += [
             TrafficOverride(snap.edge, snap.offset_dm, snap.offset_dm, IMPASSABLE)
             for snap in snaps
@@ -139,3 +140,18 @@ def add_blocked_positions(
         return overrides
     records = np.array(sorted(closures), OVERRIDE)
     return np.insert(overrides, np.searchsorted(overrides["edge"], records["edge"]), records)
+
+
+def add_closure_snaps(graph: Graph, snaps: Iterable[Snap], overrides: Records) -> Iterator[Snap]:
+    """Merge into `snaps`, by distance, the points where a closure stops a vehicle short of one."""
+    pending: list[Snap] = []
+    for snap in snaps:
+        while pending and pending[0] < snap:
+            yield heapq.heappop(pending)
+        yield snap
+        first = bisect_left(overrides["edge"], snap.edge)
+        on_edge = overrides[first : bisect_left(overrides["edge"], snap.edge + 1, first)]
+        for _, start_dm, _, delay_ds in on_edge.tolist():
+            if delay_ds == IMPASSABLE and 0 < start_dm < snap.offset_dm:
+                heapq.heappush(pending, move_snap(graph, snap, start_dm))
+    yield from sorted(pending)

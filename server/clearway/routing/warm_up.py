@@ -9,6 +9,7 @@ from clearway.routing import graph_format
 from clearway.routing.driving_times import STANDARD_AMBULANCE
 from clearway.routing.graph import Graph
 from clearway.routing.graph_format import GraphArrays, GraphTables
+from clearway.routing.projection import iterate_snaps, move_snap
 from clearway.routing.schemas import RouteRequest
 from clearway.routing.service import compare_routes
 from clearway.routing.traffic_overrides import create_traffic, resolve_traffic
@@ -47,4 +48,5 @@ def compile_kernels() -> None:
     request = RouteRequest.model_validate(
         {"origin": position, "destination": position, "profile": STANDARD_AMBULANCE}
     )
+    move_snap(graph, next(iterate_snaps(graph, request.origin, "origin")), 0)
     compare_routes(graph, create_traffic(resolve_traffic(graph, [])), request, ZoneInfo("UTC"))
