@@ -5,8 +5,11 @@ import {
   updateOrganisation,
 } from './support/accounts';
 import { expectMapToBeOpen, getButton, getTab, openApp, setOnline } from './support/app';
+import { signInToConsole } from './support/console';
+import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { saveVehicle, signInWithWorkAccount } from './support/signIn';
+import { configureSimulator, driveToArrival, startSampleTrip } from './support/trips';
 
 const ASK_ADMINISTRATOR = 'Ask your administrator';
 
@@ -39,6 +42,29 @@ test.describe('a work account', { tag: '@accounts' }, () => {
     },
   );
 
+  test('a member removed mid-trip is rerouted to arrival and only then blocked', async ({
+    app,
+  }) => {
+    test.slow();
+    // The simulator plans its wrong turn with the member's access, so it waits at speed 0.
+    await configureSimulator(app, { speedMps: 0 });
+    await startSampleTrip(app, 'restrictedTurn');
+    expect(await app.evaluate(() => window.simulator.takeWrongTurn())).toBe(true);
+    const refusal = app.waitForResponse(response => response.status() === 403);
+    await removeMember(memberEmail);
+    await refusal;
+
+    const [reroute] = await Promise.all([
+      app.waitForResponse(`${API_URL}/routes`, { timeout: 0 }),
+      driveToArrival(app),
+    ]);
+
+    expect(reroute.status()).toBe(200);
+    await expect(app.getByText(ASK_ADMINISTRATOR)).toBeHidden();
+    await getButton(app, 'Done').click();
+    await expect(app.getByText(ASK_ADMINISTRATOR)).toBeVisible();
+  });
+
   test('a restored member returns to Map', async ({ app }) => {
     await removeMember(memberEmail);
     await expect(app.getByText(ASK_ADMINISTRATOR)).toBeVisible();
@@ -46,6 +72,19 @@ test.describe('a work account', { tag: '@accounts' }, () => {
     await addMember(memberEmail);
 
     await expectMapToBeOpen(app);
+  });
+
+  test('freeing the seat in the console signs the phone out', async ({ app, browser }) => {
+    await using consolePage = await browser.newPage();
+    await signInToConsole(consolePage, `admin@${domain}`);
+    await consolePage.getByRole('link', { name: 'Members', exact: true }).click();
+    await consolePage.getByRole('link', { name: memberEmail }).click();
+    await consolePage.waitForLoadState();
+
+    await getButton(consolePage, 'Free seat').click();
+    await consolePage.getByRole('dialog').getByRole('button', { name: 'Free seat' }).click();
+
+    await expect(app.getByText('You have been signed out.')).toBeVisible();
   });
 
   test('an expired licence shows "Ask your administrator"', async ({ app }) => {
