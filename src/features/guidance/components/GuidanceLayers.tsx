@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Position } from '../../../shared/api/generated';
 import { usePositionStore } from '../../../store/positionStore';
+import { ClosureLayer } from '../../map/components/ClosureLayer';
 import { DestinationLayer } from '../../map/components/DestinationLayer';
 import { MapCamera } from '../../map/components/MapCamera';
 import { MapPuck } from '../../map/components/MapPuck';
@@ -33,6 +34,7 @@ export function GuidanceLayers({
       <MapCamera
         target={isFollowing ? getDrivingCamera(guidance, pose, destination, frame) : null}
       />
+      <ClosureLayer />
       <RouteLayer
         route={guidance.route}
         destination={destination}

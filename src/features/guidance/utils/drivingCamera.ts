@@ -15,7 +15,10 @@ import {
 } from '../core/selectors';
 import type { GuidanceState } from '../core/types';
 
+// The approach view starts later while a turn remains.
 const APPROACH_DISTANCE_M = 150;
+const LAST_ROAD_APPROACH_DISTANCE_M = 300;
+
 /** The length of road beyond a turn that stays in view, to show where the turn leads. */
 const TURN_EXIT_LENGTH_M = 40;
 const DRIVING_PITCH_DEG = 45;
@@ -64,20 +67,25 @@ export function getDrivingCamera(
   frame: CameraFrame,
 ): CentredCameraTarget {
   const { line, distanceM } = guidance;
-  const framing =
-    getRemainingDistanceM(guidance) <= APPROACH_DISTANCE_M
-      ? frameApproach(
-          vehicle,
-          [vehicle, destination, ...sliceRouteLine(line, distanceM, line.lengthM).map(toPosition)],
-          frame,
-        )
-      : frameRoadAhead(vehicle, listFocusPositions(guidance), frame);
+  const framing = isApproaching(guidance)
+    ? frameApproach(
+        vehicle,
+        [vehicle, destination, ...sliceRouteLine(line, distanceM, line.lengthM).map(toPosition)],
+        frame,
+      )
+    : frameRoadAhead(vehicle, listFocusPositions(guidance), frame);
   return {
     ...framing,
     bearingDeg: vehicle.headingDeg,
     durationMs: PUCK_TRANSITION_MS,
     easing: 'linear',
   };
+}
+
+function isApproaching(guidance: GuidanceState): boolean {
+  const isOnLastRoad = getCurrentManeuver(guidance).type === 'arrive';
+  const approachDistanceM = isOnLastRoad ? LAST_ROAD_APPROACH_DISTANCE_M : APPROACH_DISTANCE_M;
+  return getRemainingDistanceM(guidance) <= approachDistanceM;
 }
 
 /** Returns the next turn and its exit, or while they are far, the road up to the early alert. */

@@ -62,7 +62,7 @@ describe.each(FRAMES)('on a $width x $height screen', frame => {
     expect(getClearance(TURN, [0, 1000 - distanceM], 0, speedMps)).toBeGreaterThan(15);
   });
 
-  test.each([140, 50, 0])('the puck and the destination are clear with %i m left', distanceM => {
+  test.each([290, 50, 0])('the puck and the destination are clear with %i m left', distanceM => {
     expect(getClearance(DESTINATION, [1000 - distanceM, 1000], 90, 5)).toBeGreaterThan(45);
   });
 });
