@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { createOrganisation } from './support/accounts';
 import { getButton } from './support/app';
+import { signInToConsole } from './support/console';
 import { API_URL } from './support/environment';
 
 const SECTION_NAMES = [
@@ -32,10 +33,7 @@ test.describe('console', { tag: '@accounts' }, () => {
 
   test.beforeEach(async ({ page }) => {
     domain = await createOrganisation({ seatLimit: 12 });
-    await page.goto(`${API_URL}/console`);
-    await page.getByLabel('Work email').fill(`admin@${domain}`);
-    await getButton(page, 'Continue').click();
-    await getButton(page, 'Sign in').click();
+    await signInToConsole(page, `admin@${domain}`);
   });
 
   test('the overview shows seat use', async ({ page }) => {
