@@ -83,10 +83,11 @@ def build_map_version(
     with report_step("Checking the file"):
         normalise_osm_file(source_path, osm_path)
     with start_search_index(settings, map_version.id, osm_path) as place_count_future:
-        with report_step("Building the routing graph"):
-            graph = build_graph(osm_path, map_directory)
         with report_step("Importing roads and buildings"), open_session(settings) as session:
             features = import_map_features(session, map_version.id, osm_path)
+        # Second, so that its peak memory does not coincide with the worker's reading of the file.
+        with report_step("Building the routing graph"):
+            graph = build_graph(osm_path, map_directory)
         with report_step("Finishing the search index"):
             place_count = place_count_future.result()
     with open_session(settings) as session, report_step("Activating the map"):
