@@ -1,20 +1,37 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, sizes, spacing } from '../constants/theme';
 import { AppText } from './AppText';
+import { SheetHandle } from './SheetHandle';
+
+const MIN_CLOSING_DRAG_DISTANCE = 64;
 
 interface ModalSheetProps {
+  /** The accessible name, and the heading unless there is a `header`. */
   title: string;
+  header?: ReactNode;
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A menu or dialog over the current screen, visible while mounted. iOS presents one at a time. */
-export function ModalSheet({ title, onClose, children }: ModalSheetProps): ReactElement {
+export function ModalSheet({
+  title,
+  header,
+  footer,
+  onClose,
+  children,
+}: ModalSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { gesture, dragStyle } = useDragToClose(onClose);
   return (
     <Modal
       aria-label={title}
@@ -24,24 +41,61 @@ export function ModalSheet({ title, onClose, children }: ModalSheetProps): React
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={styles.backdrop}
-        />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+      {/* An Android modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={styles.backdrop}
+          />
+          <Animated.View
+            style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }, dragStyle]}
+          >
+            <GestureDetector gesture={gesture}>
+              <View collapsable={false} style={styles.header}>
+                <SheetHandle />
+                {header ?? (
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                )}
+              </View>
+            </GestureDetector>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
+}
+
+function useDragToClose(onClose: () => void) {
+  const offset = useSharedValue(0);
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .onUpdate(({ translationY }) => {
+          offset.set(Math.max(0, translationY));
+        })
+        .onEnd(({ translationY }) => {
+          offset.set(withTiming(0));
+          if (translationY >= MIN_CLOSING_DRAG_DISTANCE) {
+            scheduleOnRN(onClose);
+          }
+        }),
+    [offset, onClose],
+  );
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  return { gesture, dragStyle };
 }
 
 const styles = StyleSheet.create({
@@ -58,6 +112,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.background,
   },
-  content: { gap: spacing.sm, padding: spacing.lg },
-  title: { marginTop: spacing.sm },
+  header: { paddingHorizontal: spacing.lg },
+  content: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

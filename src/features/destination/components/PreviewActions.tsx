@@ -1,29 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { spacing } from '../../../shared/constants/theme';
-import type { Place } from '../../../shared/types/place';
-import {
-  recordRecentPlace,
-  removeSavedPlace,
-  savePlace,
-  useIsPlaceSaved,
-} from '../../../store/placesStore';
+import { removeSavedPlace, savePlace, useIsPlaceSaved } from '../../../store/placesStore';
 import { showToast } from '../../../store/toastStore';
-import { startTrip } from '../../../store/tripStore';
 import { shareMessage } from '../../share/shareActions';
 import { createDestinationMessage } from '../../share/shareMessages';
 import type { PlaceDetails } from '../hooks/usePlaceDetails';
-import type { RoutePlan, RoutePlanState } from '../hooks/useRoutePlan';
-import { prefetchStreetPhoto } from '../streetPhotos';
+import type { RoutePlanState } from '../hooks/useRoutePlan';
 import type { RouteChoice } from '../utils/routeChoice';
 import { RouteProblemButton } from './RouteStatus';
+import { DisabledStartButton, StartButton } from './StartButton';
 
-interface StartButtonProps {
-  place: Place;
+interface PreviewActionsProps extends PlaceDetails {
   planState: RoutePlanState;
   choice: RouteChoice;
 }
@@ -33,7 +23,7 @@ export function PreviewActions({
   words,
   planState,
   choice,
-}: PlaceDetails & StartButtonProps): ReactElement {
+}: PreviewActionsProps): ReactElement {
   const { t } = useTranslation();
   const isSaved = useIsPlaceSaved(place);
 
@@ -46,11 +36,7 @@ export function PreviewActions({
   return (
     <View style={styles.actions}>
       <View style={styles.mainAction}>
-        {planState.status === 'failed' ? (
-          <RouteProblemButton problem={planState.problem} onRetry={planState.retry} />
-        ) : (
-          <StartButton place={place} planState={planState} choice={choice} />
-        )}
+        <MainButton place={place} planState={planState} choice={choice} />
       </View>
       <IconButton
         variant="tile"
@@ -69,40 +55,21 @@ export function PreviewActions({
   );
 }
 
-function StartButton({ place, planState, choice }: StartButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const { mutate, isPending } = useMutation({
-    mutationFn: (getCurrentPlan: () => Promise<RoutePlan>) => getCurrentPlan(),
-  });
-
-  function startPlannedTrip(plan: RoutePlan): void {
-    recordRecentPlace(place);
-    void prefetchStreetPhoto(place);
-    startTrip({
-      destination: place,
-      profile: plan.request.profile,
-      route: plan[choice],
-      tripToken: plan.tripToken,
-      useExemptions: choice === 'exempt',
-    });
+function MainButton({
+  place,
+  planState,
+  choice,
+}: Omit<PreviewActionsProps, 'words'>): ReactElement {
+  switch (planState.status) {
+    case 'ready':
+      return (
+        <StartButton place={place} choice={choice} getCurrentPlan={planState.getCurrentPlan} />
+      );
+    case 'failed':
+      return <RouteProblemButton problem={planState.problem} onRetry={planState.retry} />;
+    default:
+      return <DisabledStartButton />;
   }
-
-  function handlePress(): void {
-    if (planState.status === 'ready') {
-      // A callback given to `mutate` does not run after unmounting, so Back cancels the start.
-      mutate(planState.getCurrentPlan, { onSuccess: startPlannedTrip });
-    }
-  }
-
-  return (
-    <Button
-      icon="near-me"
-      label={t('destination.start')}
-      isDisabled={planState.status !== 'ready'}
-      isLoading={isPending}
-      onPress={handlePress}
-    />
-  );
 }
 
 const styles = StyleSheet.create({

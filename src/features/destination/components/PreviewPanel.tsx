@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../shared/components/AppText';
+import { SheetHandle } from '../../../shared/components/SheetHandle';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, shadows, spacing } from '../../../shared/constants/theme';
 import { useSheetDrag } from '../../guidance/hooks/useSheetDrag';
@@ -54,7 +55,7 @@ export function PreviewPanel({
                 {...pressHandlers}
                 style={styles.toggle}
               >
-                <View style={styles.handle} />
+                <SheetHandle />
                 {!isOpen && (
                   <AppText variant="heading" numberOfLines={1}>
                     {title}
@@ -88,15 +89,6 @@ const styles = StyleSheet.create({
   bottomPanel: { maxHeight: '66%' },
   dockedPanel: { maxHeight: '99%', paddingTop: spacing.md },
   toggle: { paddingHorizontal: spacing.lg },
-  handle: {
-    width: 44,
-    height: 4,
-    alignSelf: 'center',
-    marginTop: spacing.sm,
-    marginBottom: spacing.sm + 2,
-    borderRadius: radii.pill,
-    backgroundColor: colors.handle,
-  },
   content: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg },
   actions: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -43,7 +43,11 @@ export function StreetPhoto({ destination, variant }: StreetPhotoProps): ReactEl
     const isLoading = photo === undefined && !error && !isOffline;
     const onlineReason = photo === null ? 'missing' : 'failed';
     return (
-      <View style={[styles.tile, styles.placeholder, variant === 'hud' && styles.overMap]}>
+      <View
+        role="group"
+        aria-label={t('destination.photo.label')}
+        style={[styles.tile, styles.placeholder, variant === 'hud' && styles.overMap]}
+      >
         {isLoading ? <Spinner /> : <Placeholder reason={isOffline ? 'offline' : onlineReason} />}
       </View>
     );
