@@ -4,12 +4,7 @@ import type { Services } from '../../src/shared/services/services';
 import { FakeBilling } from '../FakeBilling';
 import { FakeNetwork } from '../standIns/FakeNetwork';
 import { FakeCompass, FakeLocation, FakePermissions } from '../standIns/positioning';
-import {
-  RecordingClipboard,
-  RecordingKeepAwake,
-  RecordingShare,
-  RecordingTone,
-} from '../standIns/recorders';
+import { RecordingKeepAwake, RecordingShare, RecordingTone } from '../standIns/recorders';
 import { createTokenStorage } from '../standIns/storage';
 import {
   browserCrypto,
@@ -17,6 +12,7 @@ import {
   browserStorage,
   ConsoleCrashReporter,
 } from './browserAdapters';
+import { BrowserClipboard } from './BrowserClipboard';
 import { BrowserLinks } from './BrowserLinks';
 import { MapLibreView } from './map/MapLibreView';
 
@@ -41,7 +37,7 @@ export class PreviewServices implements Services {
   readonly speech = new BrowserSpeech();
   readonly tone = new RecordingTone();
   readonly share = new RecordingShare();
-  readonly clipboard = new RecordingClipboard();
+  readonly clipboard = new BrowserClipboard();
   readonly keyValueStorage = browserStorage;
   readonly tokenStorage = createTokenStorage(browserStorage);
   readonly links = new BrowserLinks();

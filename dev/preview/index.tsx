@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from '../../src/App';
+import { mountControlPanel } from './controlPanel/ControlPanel';
 import { loadFonts } from './fonts';
 import './preview.css';
 import { PreviewServices } from './PreviewServices';
@@ -14,6 +15,7 @@ function startPreview(): void {
     window.previewServices = new PreviewServices();
     window.simulator = startPreviewSimulator(window.previewServices);
     registerRootComponent(() => <App services={window.previewServices} />);
+    mountControlPanel();
   } else {
     registerRootComponent(Workbench);
   }
