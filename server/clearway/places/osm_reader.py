@@ -1,7 +1,7 @@
 """A stream of the searchable features of an OpenStreetMap file."""
 
 from collections.abc import Iterator
-from itertools import islice, pairwise
+from itertools import pairwise
 from pathlib import Path
 
 import osmium
@@ -10,6 +10,7 @@ from osmium.geom import WKBFactory
 from osmium.osm import Area, Node, Relation, Way
 from shapely import LineString
 
+from clearway.map_import.osm_tags import read_tags
 from clearway.places.features import (
     Feature,
     Tags,
@@ -65,22 +66,21 @@ class FeatureReader:
         """Note the objects that interpolation lines and associatedStreet relations refer to."""
         processor = osmium.FileProcessor(self.osm_path, osmium.osm.WAY | osmium.osm.RELATION)
         for parent in processor.with_filter(KeyFilter("addr:interpolation", "type")):
-            if isinstance(parent, Way) and is_interpolation_line(dict(parent.tags)):
+            if isinstance(parent, Way) and is_interpolation_line(read_tags(parent.tags)):
                 self.interpolation_tags.update((node.ref, {}) for node in parent.nodes)
             elif isinstance(parent, Relation) and parent.tags.get("type") == "associatedStreet":
                 for member in parent.members:
                     if member.role == "house" and "name" in parent.tags:
                         self.associated_streets[member.type, member.ref] = parent.tags["name"]
 
-    def read_tags(self, osm_object: Node | Way) -> Tags:
-        # Exhausting osmium's iterator raises a C++ exception, which costs more than the copy.
-        tags = dict(islice(osm_object.tags, len(osm_object.tags)))
+    def read_place_tags(self, osm_object: Node | Way) -> Tags:
+        tags = read_tags(osm_object.tags)
         if street := self.associated_streets.get((osm_object.type_str(), osm_object.id)):
             tags.setdefault("addr:street", street)
         return tags
 
     def read_node(self, node: Node) -> Iterator[LocatedFeature]:
-        tags = self.read_tags(node)
+        tags = self.read_place_tags(node)
         if node.id in self.interpolation_tags:
             self.interpolation_tags[node.id] = tags
         if tags.get("highway") == "motorway_junction" and (tags.get("ref") or tags.get("name")):
@@ -98,7 +98,7 @@ class FeatureReader:
         except (RuntimeError, osmium.InvalidLocationError):
             # The way has fewer than two distinct positions.
             return
-        tags = self.read_tags(way)
+        tags = self.read_place_tags(way)
         if is_interpolation_line(tags):
             yield from self.interpolate_houses(way, tags)
         elif is_street(tags):
@@ -110,7 +110,7 @@ class FeatureReader:
     def read_multipolygon(self, area: Area) -> Iterator[LocatedFeature]:
         outer_ring_count, _ = area.num_rings()
         if outer_ring_count > 0:
-            for feature in list_place_features(dict(area.tags)):
+            for feature in list_place_features(read_tags(area.tags)):
                 yield feature, self.wkb_factory.create_multipolygon(area)
 
     def read_junctions(self, way: Way, tags: Tags) -> Iterator[LocatedFeature]:

@@ -109,7 +109,11 @@ class Ranker:
     def find_number_index(
         self, place: Candidate, name: NameMatch, explained: frozenset[int]
     ) -> int | None:
-        """Return the index of the number next to a street's name; any number suits a postcode."""
+        """Return the index of the number next to the name of a street or a postcode.
+
+        Other numbers in a message are ages, counts and call categories. The exception is one
+        that starts a query with a postcode, where the street between them may be garbled.
+        """
         indexes = [index for index in self.query.number_indexes if index not in name.word_indexes]
         if not indexes or place.category not in (STREET, POSTCODE):
             return None
@@ -119,9 +123,8 @@ class Ranker:
         # A flat or unit is the house number only if the query has no other.
         for index in sorted(before + after, key=lambda i: not self.query.words[i][0].isdigit()):
             words_between = range(min(index, start) + 1, max(index, start))
-            if place.match_type == MatchType.POSTCODE or explained.union(indexes).issuperset(
-                words_between
-            ):
+            is_adjacent = explained.union(indexes).issuperset(words_between)
+            if is_adjacent or (index == 0 and place.category == POSTCODE):
                 return index
         return None
 

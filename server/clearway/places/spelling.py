@@ -55,8 +55,8 @@ def find_corrections(index: PlaceIndex, typed_words: list[str]) -> Corrections:
     words = list(filter(is_correctable, typed_words))[:MAX_CORRECTED_WORD_COUNT]
     edits_by_word = {word: list_single_edits(word) for word in words}
     all_edits = [edit for edits in edits_by_word.values() for edit in edits]
-    split_words = [part for word in words for pair in list_splits(word) for part in pair]
-    known_words = UNABBREVIATED_SYNONYMS.union(index.find_known_words(all_edits + split_words))
+    split_parts = [part for word in words for pair in list_splits(word) for part in pair]
+    known_words = UNABBREVIATED_SYNONYMS.union(index.find_known_words(all_edits + split_parts))
 
     corrections = {}
     for word, edits in edits_by_word.items():

@@ -8,6 +8,52 @@ from clearway.places.index import MAX_PLACES_PER_KEY, MAX_PREFIX_ROW_COUNT
 from clearway.places.schemas import MAX_QUERY_LENGTH
 from tests.support.osm import create_street_map
 
+ADDRESS_QUERIES = [
+    "204 stapleton rd",
+    "204, STAPLETON ROAD, BS5 0NY",
+    "stapleton road 204",
+    "204 bs50ny",
+    "204 BS5 ONY",
+    "204 inaudible bs5 0ny",
+    "204 staplton road",
+    "204 stappletown road",
+    "204 stapletonbroad",
+    "204 stapleton raod",
+    "204stapletonrd",
+    "204 stap",
+    "No. 204 Stapleton Road",
+    "Flat 3, 204 Stapleton Road",
+    "stapleton road 204 flat 3",
+    "1st floor flat, 204 stapleton road",
+    "basement flat 204 stapleton road",
+    "204 stapleton road, easton, bristol, south gloucestershire",
+    "204 stapleton road BS5 9ZZ",
+    "Cat 3 male 20 fallen outside 204 Stapleton Rd near Cafe Bijou, caller 07700 900123",
+]
+FIRST_RESULTS = [
+    ("saint peters street", "St Peters Street", "street"),
+    ("St. Peter\u2019s St", "St Peters Street", "street"),
+    ("st.johns road", "Saint John's Road", "street"),
+    ("green bank ave", "Greenbank Avenue", "street"),
+    ("stapleton road", "Stapleton Road", "street"),
+    ("mi", "Mill Lane", "street"),
+    ("99 mill lane", "Mill Lane", "street"),
+    ("21 mill lane", "Mill Lane", "street"),
+    ("flat 3 stapleton road", "Stapleton Road", "street"),
+    ("3 males fighting stapleton road", "Stapleton Road", "street"),
+    ("22 mill lane", "20-24 Mill Lane", "address"),
+    ("20 - 24 mill lane", "20-24 Mill Lane", "address"),
+    ("rose cottage mill lane", "Rose Cottage", "address"),
+    ("204 A stapleton road", "204a Stapleton Road", "address"),
+    ("bs50ny", "BS5 0NY", "postcode"),
+    ("male 20 collapsed bs5 0ny", "BS5 0NY", "postcode"),
+    ("99 bs5 0ny", "BS5 0NY", "postcode"),
+    ("204 bs5 9zz", "BS5", "postcode"),
+    ("stapleton road station", "Stapleton Road station", "place"),
+    ("bijou cafe", "Café Bijou & Deli", "place"),
+    ("easton", "Easton", "place"),
+]
+
 
 @pytest.fixture
 def town(osm_map, add_street, add_house):
@@ -26,60 +72,13 @@ def town(osm_map, add_street, add_house):
 
 
 @pytest.mark.usefixtures("town")
-@pytest.mark.parametrize(
-    "query",
-    [
-        "204 stapleton rd",
-        "204, STAPLETON ROAD, BS5 0NY",
-        "stapleton road 204",
-        "204 bs50ny",
-        "204 BS5 ONY",
-        "204 staplton road",
-        "204 stappletown road",
-        "204 stapletonbroad",
-        "204 stapleton raod",
-        "204stapletonrd",
-        "204 stap",
-        "No. 204 Stapleton Road",
-        "Flat 3, 204 Stapleton Road",
-        "stapleton road 204 flat 3",
-        "1st floor flat, 204 stapleton road",
-        "basement flat 204 stapleton road",
-        "204 stapleton road, easton, bristol, south gloucestershire",
-        "204 stapleton road BS5 9ZZ",
-        "Cat 3 male 20 fallen outside 204 Stapleton Rd near Cafe Bijou, caller 07700 900123",
-    ],
-)
+@pytest.mark.parametrize("query", ADDRESS_QUERIES)
 def test_address_is_first_however_it_is_written(search, query):
     assert search(query)[0]["label"] == "204 Stapleton Road"
 
 
 @pytest.mark.usefixtures("town")
-@pytest.mark.parametrize(
-    ("query", "expected_label", "expected_match_type"),
-    [
-        ("saint peters street", "St Peters Street", "street"),
-        ("St. Peter\u2019s St", "St Peters Street", "street"),
-        ("st.johns road", "Saint John's Road", "street"),
-        ("green bank ave", "Greenbank Avenue", "street"),
-        ("stapleton road", "Stapleton Road", "street"),
-        ("mi", "Mill Lane", "street"),
-        ("99 mill lane", "Mill Lane", "street"),
-        ("21 mill lane", "Mill Lane", "street"),
-        ("flat 3 stapleton road", "Stapleton Road", "street"),
-        ("3 males fighting stapleton road", "Stapleton Road", "street"),
-        ("22 mill lane", "20-24 Mill Lane", "address"),
-        ("20 - 24 mill lane", "20-24 Mill Lane", "address"),
-        ("rose cottage mill lane", "Rose Cottage", "address"),
-        ("204 A stapleton road", "204a Stapleton Road", "address"),
-        ("bs50ny", "BS5 0NY", "postcode"),
-        ("99 bs5 0ny", "BS5 0NY", "postcode"),
-        ("204 bs5 9zz", "BS5", "postcode"),
-        ("stapleton road station", "Stapleton Road station", "place"),
-        ("bijou cafe", "Café Bijou & Deli", "place"),
-        ("easton", "Easton", "place"),
-    ],
-)
+@pytest.mark.parametrize(("query", "expected_label", "expected_match_type"), FIRST_RESULTS)
 def test_first_result_has_expected_kind(search, query, expected_label, expected_match_type):
     first = search(query)[0]
 
@@ -188,3 +187,14 @@ def test_command_continues_after_invalid_line(search):
     error_line, result_line = map(json.loads, result.stdout.splitlines())
     assert error_line["error"]["code"] == "invalid_request"
     assert result_line == {"places": expected_places}
+
+
+@pytest.mark.usefixtures("town")
+def test_command_returns_same_places_as_http(search):
+    queries = ADDRESS_QUERIES + [query for query, _, _ in FIRST_RESULTS]
+    expected = [{"places": search(query, crew_offset=None)} for query in queries]
+    lines = "\n".join(json.dumps({"query": query}) for query in queries)
+
+    result = CliRunner().invoke(cli, ["search-places"], input=lines)
+
+    assert list(map(json.loads, result.stdout.splitlines())) == expected
