@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { ENTITLEMENTS } from '../../../../dev/testing/FakeAccountApi';
 import { createErrorReply } from '../../../../dev/testing/InMemoryServer';
 import {
@@ -19,6 +20,7 @@ const REPLY_DELAY_MS = 5_000;
 let app: TestApp;
 
 beforeEach(async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
   app = new TestApp();
   await app.launchSignedIn();
 });
@@ -94,6 +96,16 @@ test.each([
   await app.restart(cacheAgeMs);
 
   expect(getScreenName()).toBe(expectedScreen);
+});
+
+test('returning to the app after 8 days waits for the check instead of showing the Paywall', async () => {
+  app.server.setReplyDelay(CHECK, REPLY_DELAY_MS);
+  jest.setSystemTime(Date.now() + 8 * DAY_MS);
+  const subscriptions = jest.mocked(AppState.addEventListener).mock.calls;
+
+  await runAndSettle(() => subscriptions.forEach(([, listener]) => listener('active')));
+
+  expect(getScreenName()).toBe('Loading');
 });
 
 test('a timeout keeps the cached state', async () => {
