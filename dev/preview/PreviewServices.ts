@@ -13,7 +13,9 @@ import {
   ConsoleCrashReporter,
 } from './browserAdapters';
 import { BrowserClipboard } from './BrowserClipboard';
+import { BrowserFiles } from './BrowserFiles';
 import { BrowserLinks } from './BrowserLinks';
+import { browserTilePacks } from './map/browserTilePacks';
 import { MapLibreView } from './map/MapLibreView';
 
 const apiPort =
@@ -31,6 +33,7 @@ export class PreviewServices implements Services {
   readonly httpClient = this.network.createHttpClient(axios.getAdapter('xhr'));
   readonly openSocket = this.network.wrapOpenSocket(openWebSocket);
   readonly MapView = MapLibreView;
+  readonly tilePacks = browserTilePacks;
   readonly location = new FakeLocation();
   readonly compass = new FakeCompass();
   readonly permissions = new FakePermissions();
@@ -40,6 +43,7 @@ export class PreviewServices implements Services {
   readonly clipboard = new BrowserClipboard();
   readonly keyValueStorage = browserStorage;
   readonly tokenStorage = createTokenStorage(browserStorage);
+  readonly files = new BrowserFiles(this.httpClient);
   readonly links = new BrowserLinks();
   readonly keepAwake = new RecordingKeepAwake();
   readonly crypto = browserCrypto;

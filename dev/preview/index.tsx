@@ -9,11 +9,12 @@ import { Workbench } from './Workbench';
 
 const MIN_WORKBENCH_WIDTH_PX = 760;
 
-function startPreview(): void {
+async function startPreview(): Promise<void> {
   const isAppView = new URLSearchParams(location.search).get('view') === 'app';
   if (isAppView || window.innerWidth < MIN_WORKBENCH_WIDTH_PX) {
     window.previewServices = new PreviewServices();
     window.simulator = startPreviewSimulator(window.previewServices);
+    await window.previewServices.files.replayWrites();
     registerRootComponent(() => <App services={window.previewServices} />);
     mountControlPanel();
   } else {

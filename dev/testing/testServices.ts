@@ -4,6 +4,7 @@ import { setServices, type Services } from '../../src/shared/services/services';
 import type { CryptoService } from '../../src/shared/services/system';
 import { FakeBilling } from '../FakeBilling';
 import { FakeNetwork } from '../standIns/FakeNetwork';
+import { MemoryFiles } from '../standIns/MemoryFiles';
 import { FakeCompass, FakeLocation, FakePermissions } from '../standIns/positioning';
 import {
   RecordingClipboard,
@@ -16,6 +17,7 @@ import {
 } from '../standIns/recorders';
 import { createTokenStorage, MemoryStorage } from '../standIns/storage';
 import { FakeMapView } from './FakeMapView';
+import { FakeTilePacks } from './FakeTilePacks';
 import { InMemoryServer, TEST_API_URL } from './InMemoryServer';
 
 const nodeCrypto: CryptoService = {
@@ -23,6 +25,10 @@ const nodeCrypto: CryptoService = {
   getRandomBytes: byteCount => randomBytes(byteCount),
   computeSha256Base64: text => Promise.resolve(createHash('sha256').update(text).digest('base64')),
 };
+
+export function computeSha256Hex(bytes: Uint8Array): string {
+  return createHash('sha256').update(bytes).digest('hex');
+}
 
 /** The stand-ins of one Jest test, with their concrete types. */
 export class TestServices implements Services {
@@ -37,6 +43,7 @@ export class TestServices implements Services {
   readonly httpClient = this.network.createHttpClient(this.server.sendRequest);
   readonly openSocket = this.network.wrapOpenSocket(this.server.openSocket);
   readonly MapView = FakeMapView;
+  readonly tilePacks = new FakeTilePacks();
   readonly location = new FakeLocation();
   readonly compass = new FakeCompass();
   readonly permissions = new FakePermissions();
@@ -46,6 +53,9 @@ export class TestServices implements Services {
   readonly clipboard = new RecordingClipboard();
   readonly keyValueStorage = new MemoryStorage();
   readonly tokenStorage = createTokenStorage(new MemoryStorage());
+  readonly files = new MemoryFiles(this.httpClient, bytes =>
+    Promise.resolve(computeSha256Hex(bytes)),
+  );
   readonly links = new RecordingLinks();
   readonly keepAwake = new RecordingKeepAwake();
   readonly crypto = nodeCrypto;

@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { SpeechService, ToneService } from './audio';
 import type { Billing } from './billing';
+import type { FileService } from './files';
 import type { MapViewProps } from './mapView';
 import type { NetworkService, OpenSocket } from './network';
 import type { CompassService, LocationService, PermissionService } from './positioning';
@@ -15,6 +16,7 @@ import type {
   LinkService,
   ShareService,
 } from './system';
+import type { TilePackService } from './tilePacks';
 
 /** Everything that the app needs from outside. The entry point supplies the implementations. */
 export interface Services {
@@ -23,6 +25,7 @@ export interface Services {
   openSocket: OpenSocket;
   network: NetworkService;
   MapView: ComponentType<MapViewProps>;
+  tilePacks: TilePackService;
   location: LocationService;
   compass: CompassService;
   permissions: PermissionService;
@@ -32,6 +35,7 @@ export interface Services {
   clipboard: ClipboardService;
   tokenStorage: TokenStorage;
   keyValueStorage: KeyValueStorage;
+  files: FileService;
   links: LinkService;
   keepAwake: KeepAwakeService;
   crypto: CryptoService;
