@@ -1,8 +1,7 @@
-import { fetchSampleTrips } from '../dev/simulation/sampleTrips';
 import { getButton, getTab } from './support/app';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { saveVehicle, signInByEmail } from './support/signIn';
+import { getSampleTrip } from './support/trips';
 
 test(
   'check 12: with location refused, Map explains and offers Settings, and Search still works',
@@ -18,16 +17,17 @@ test(
     await getButton(app, 'Open Settings').click();
     expect(await app.evaluate(() => window.previewServices.permissions.settingsOpenCount)).toBe(1);
 
-    const { defaultStart } = await fetchSampleTrips(API_URL);
+    const { searchText } = await getSampleTrip('busGate');
     await getTab(app, 'Search').click();
-    await app.getByRole('searchbox').fill(defaultStart.roadName);
-    await expect(app.getByRole('button', { name: defaultStart.roadName }).first()).toBeVisible();
+    await app.getByRole('searchbox').fill(searchText);
+    await expect(app.getByRole('button', { name: searchText }).first()).toBeVisible();
   },
 );
 
 test('the banner names the road from the imported map', async ({ signedInApp: app }) => {
-  const { defaultStart } = await fetchSampleTrips(API_URL);
-  await expect(app.getByRole('region', { name: 'Current road' })).toContainText(
-    defaultStart.roadName,
-  );
+  const { start } = await getSampleTrip('longStraight');
+  await app.evaluate(position => window.simulator.setPosition(position), start);
+
+  const banner = app.getByRole('region', { name: 'Current road' });
+  await expect(banner.getByRole('heading')).toHaveText(String(start.roadName));
 });

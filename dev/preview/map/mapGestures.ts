@@ -2,31 +2,44 @@ import type { Map as MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-
 import type { Position } from '../../../src/shared/api/generated';
 
 const LONG_PRESS_DURATION_MS = 500;
-const LONG_PRESS_CANCEL_EVENTS = [
-  'mouseup',
-  'touchend',
-  'touchcancel',
-  'dragstart',
-  'remove',
-] as const;
+
+type PressEvent = MapMouseEvent | MapTouchEvent;
 
 export function addLongPressListener(
   map: MapLibreMap,
   onLongPress: (position: Position) => void,
 ): void {
+  let press: PressEvent | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function restartTimer({ lngLat }: MapMouseEvent | MapTouchEvent, isPrimaryPress: boolean): void {
-    clearTimeout(timer);
-    if (isPrimaryPress) {
-      const position = { lat: lngLat.lat, lon: lngLat.wrap().lng };
-      timer = setTimeout(() => onLongPress(position), LONG_PRESS_DURATION_MS);
+  function startPress(event: PressEvent, isPrimary: boolean): void {
+    cancelPress();
+    if (isPrimary) {
+      press = event;
+      timer = setTimeout(() => endPress(Infinity), LONG_PRESS_DURATION_MS);
     }
   }
 
-  map.on('mousedown', event => restartTimer(event, event.originalEvent.button === 0));
-  map.on('touchstart', event => restartTimer(event, event.points.length === 1));
-  LONG_PRESS_CANCEL_EVENTS.forEach(type => map.on(type, () => clearTimeout(timer)));
+  function endPress(endedAt: number): void {
+    if (press && endedAt - press.originalEvent.timeStamp >= LONG_PRESS_DURATION_MS) {
+      onLongPress({ lat: press.lngLat.lat, lon: press.lngLat.wrap().lng });
+    }
+    cancelPress();
+  }
+
+  function cancelPress(): void {
+    clearTimeout(timer);
+    press = undefined;
+  }
+
+  map.on('mousedown', event => startPress(event, event.originalEvent.button === 0));
+  map.on('touchstart', event => startPress(event, event.points.length === 1));
+  // A busy browser delivers the release before an overdue timer.
+  map.on('mouseup', event => endPress(event.originalEvent.timeStamp));
+  map.on('touchend', event => endPress(event.originalEvent.timeStamp));
+  map.on('touchcancel', cancelPress);
+  map.on('dragstart', cancelPress);
+  map.on('remove', cancelPress);
 }
 
 export function setRotationEnabled(map: MapLibreMap, isEnabled: boolean): void {

@@ -65,11 +65,11 @@ export function createFeatureMarkers(
 /** Returns a marker in the middle of each closed stretch. */
 export function createClosureMarkers(closures: TrafficCondition[]): OverlayMarker[] {
   return closures.flatMap(({ id, stretches }) =>
-    stretches.map(({ edgeIndex, polyline }) => {
+    stretches.map(({ polyline }, index) => {
       const points = decodePolyline(polyline);
       const ruler = createRuler(getBoundsCentre(getBounds(points)).lat);
       const middle = toPosition(ruler.along(points, ruler.lineDistance(points) / 2));
-      return { ...middle, id: `${id}/${edgeIndex}`, kind: 'closure', limits: [] };
+      return { ...middle, id: `${id}/${index}`, kind: 'closure', limits: [] };
     }),
   );
 }

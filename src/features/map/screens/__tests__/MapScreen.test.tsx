@@ -199,6 +199,14 @@ describe('controls', () => {
     expect(screen.getByText('Preview of 51.46050, -2.58573')).toBeOnTheScreen();
   });
 
+  test('the share button opens the card with the current coordinates', async () => {
+    await openMap();
+    await emitFix();
+    pressButton('Share location');
+    await advanceTime(0);
+    expect(screen.getByText('51.46000, -2.58000')).toBeOnTheScreen();
+  });
+
   test('the mode chip turns patient mode on', async () => {
     await openMap();
     pressButton('Mode: Standard');
@@ -243,7 +251,13 @@ describe('overlays', () => {
   test('a closure is signed until it ends', async () => {
     const endsAt = new Date(Date.now() + 90_000).toISOString();
     const stretches = [
-      { edgeIndex: 0, polyline: encodeTestPath(createNorthwardPath(0, [0, 100])), delayDs: -1 },
+      {
+        edgeIndex: 0,
+        startDm: 0,
+        endDm: 1000,
+        polyline: encodeTestPath(createNorthwardPath(0, [0, 100])),
+        delayDs: -1,
+      },
     ];
     useTrafficStore.setState({
       conditions: [
