@@ -22,6 +22,11 @@ export function getDistanceM(from: Position, to: Position): number {
   return createRuler((from.lat + to.lat) / 2).distance(toLonLat(from), toLonLat(to));
 }
 
+export function doBoxesOverlap(first: BoundingBox, second: BoundingBox): boolean {
+  const [west, south, east, north] = second;
+  return first[0] <= east && first[1] <= north && first[2] >= west && first[3] >= south;
+}
+
 /** Returns `angleDeg` in the range [0, 360). */
 export function normaliseHeadingDeg(angleDeg: number): number {
   return ((angleDeg % 360) + 360) % 360;

@@ -1,6 +1,11 @@
 import type CheapRuler from 'cheap-ruler';
 import type { NearbyRoad } from '../../../shared/api/generated';
-import { createRuler, type BoundingBox, type LonLat } from '../../../shared/utils/geo';
+import {
+  createRuler,
+  doBoxesOverlap,
+  type BoundingBox,
+  type LonLat,
+} from '../../../shared/utils/geo';
 import { decodePolyline } from '../../routing/routeLine';
 import { getBounds } from '../utils/bounds';
 
@@ -55,7 +60,7 @@ export class RoadNetwork {
   findSegmentsNear(point: LonLat, radiusM: number): RoadSegment[] {
     const searchBounds = this.ruler.bufferPoint(point, radiusM);
     return this.roads
-      .filter(({ bounds }) => doBoundsOverlap(bounds, searchBounds))
+      .filter(({ bounds }) => doBoxesOverlap(bounds, searchBounds))
       .flatMap(({ segments }) => segments)
       .filter(({ start, end }) => this.ruler.pointToSegmentDistance(point, start, end) <= radiusM);
   }
@@ -97,9 +102,4 @@ export class RoadNetwork {
     this.segmentsByStartNode.set(start.key, [...siblings, segment]);
     return segment;
   }
-}
-
-function doBoundsOverlap(first: BoundingBox, second: BoundingBox): boolean {
-  const [west, south, east, north] = second;
-  return first[0] <= east && first[1] <= north && first[2] >= west && first[3] >= south;
 }
