@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -7,11 +7,10 @@ import { updateSettings, useSettingsStore } from '../../../store/settingsStore';
 import { HudChip } from '../../map/components/HudChip';
 import { useGuidance } from '../hooks/useGuidance';
 import { requestReroute } from '../runtime/rerouteTriggers';
-import { SPEED_DISC_SIZE, SpeedDiscs } from './SpeedDiscs';
+import { SpeedDiscs } from './SpeedDiscs';
 
 /** The strip under the controls that holds the map's logo and attribution. */
-const ATTRIBUTION_HEIGHT = 30;
-export const CONTROLS_HEIGHT = ATTRIBUTION_HEIGHT + SPEED_DISC_SIZE;
+export const ATTRIBUTION_HEIGHT = 30;
 const REROUTE_ICON = 'directions-fork';
 
 interface DrivingControlsProps {
@@ -19,13 +18,16 @@ interface DrivingControlsProps {
   isNarrow: boolean;
   isFollowing: boolean;
   onRecentre: () => void;
+  /** Shown under the buttons. */
+  photo: ReactNode;
 }
 
-export const DrivingControls = memo(function DrivingControls({
+export function DrivingControls({
   isNarrow,
   isFollowing,
   onRecentre,
-}: DrivingControlsProps) {
+  photo,
+}: DrivingControlsProps): ReactElement {
   const { t } = useTranslation();
   const isDriving = useGuidance(guidance => !guidance.hasArrived);
   return (
@@ -43,11 +45,12 @@ export const DrivingControls = memo(function DrivingControls({
           )}
           {isDriving && <MuteButton />}
         </View>
-        {isDriving && <RerouteButton hasText={!isNarrow} />}
+        {isDriving && <RerouteButton hasText={!isNarrow && !photo} />}
+        {photo}
       </View>
     </View>
   );
-});
+}
 
 function MuteButton(): ReactElement {
   const { t } = useTranslation();

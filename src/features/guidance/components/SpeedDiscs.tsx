@@ -10,7 +10,7 @@ import { useSettingsStore, type Units } from '../../../store/settingsStore';
 import { useCurrentRoad } from '../hooks/useCurrentRoad';
 import { useGuidance } from '../hooks/useGuidance';
 
-export const SPEED_DISC_SIZE = 72;
+const SPEED_DISC_SIZE = 72;
 const LIMIT_DISC_SIZE = 50;
 const KPH_PER_MPS = 3.6;
 

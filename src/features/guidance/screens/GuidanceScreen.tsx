@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { spacing } from '../../../shared/constants/theme';
 import { endTrip, useTripStore, type Trip } from '../../../store/tripStore';
+import { StreetPhoto } from '../../destination/components/StreetPhoto';
 import { AppMap } from '../../map/components/AppMap';
 import { useCameraFollowing } from '../../map/hooks/useCameraFollowing';
+import { ShareLocationSheet } from '../../share/components/ShareLocationSheet';
 import { DrivingControls } from '../components/DrivingControls';
 import { GuidanceLayers } from '../components/GuidanceLayers';
 import { ManeuverCard } from '../components/ManeuverCard';
@@ -13,9 +15,12 @@ import { StatusChips } from '../components/StatusChips';
 import { TripOptions } from '../components/TripOptions';
 import { TripSheet } from '../components/TripSheet';
 import { TripSummary } from '../components/TripSummary';
+import { getRemainingDistanceM } from '../core/selectors';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { useGuidance } from '../hooks/useGuidance';
 import { useGuidanceLayout } from '../hooks/useGuidanceLayout';
+
+const STREET_PHOTO_DISTANCE_M = 300;
 
 export function GuidanceScreen(): ReactElement | null {
   const trip = useTripStore(state => state.trip);
@@ -27,11 +32,15 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const { destination, route } = trip;
   const hasArrived = useGuidance(guidance => guidance.hasArrived) ?? false;
+  const isDestinationNear = useGuidance(
+    guidance => getRemainingDistanceM(guidance) <= STREET_PHOTO_DISTANCE_M,
+  );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [dialog, setDialog] = useState<'end' | 'share' | null>(null);
   const { isFollowing, stopFollowing, resumeFollowing } = useCameraFollowing();
   const layout = useGuidanceLayout();
-  const { isDocked, mapArea } = layout;
+  const { isDocked, mapArea, isMapAreaNarrow } = layout;
+  const photo = isDestinationNear && <StreetPhoto destination={destination} variant="hud" />;
 
   const closeSheet = () => setIsSheetOpen(false);
   const closeDialog = () => setDialog(null);
@@ -56,12 +65,14 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
       </View>
       <View style={[styles.mapArea, mapArea]}>
         <View onLayout={layout.handleChipsLayout} style={styles.chips}>
-          <StatusChips route={route} includesHints={isDocked} isNarrow={layout.isMapAreaNarrow} />
+          <StatusChips route={route} includesHints={isDocked} isNarrow={isMapAreaNarrow} />
+          {isMapAreaNarrow && photo && <View style={styles.topPhoto}>{photo}</View>}
         </View>
         <DrivingControls
-          isNarrow={layout.isMapAreaNarrow}
+          isNarrow={isMapAreaNarrow}
           isFollowing={isFollowing}
           onRecentre={resumeFollowing}
+          photo={!isMapAreaNarrow && photo}
         />
       </View>
       <TripSheet
@@ -79,6 +90,7 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
         onOpenChange={setIsSheetOpen}
         onSummaryLayout={layout.handleSummaryLayout}
       />
+      {dialog === 'share' && <ShareLocationSheet onClose={closeDialog} />}
       {dialog === 'end' && (
         <ConfirmDialog
           title={t('guidance.end.title')}
@@ -96,6 +108,7 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   card: { position: 'absolute', paddingTop: spacing.sm, paddingHorizontal: spacing.md },
+  topPhoto: { alignSelf: 'flex-end', marginTop: spacing.xs },
   mapArea: { position: 'absolute', pointerEvents: 'box-none' },
   chips: {
     paddingTop: spacing.sm,

@@ -47,7 +47,7 @@ export interface CameraFrame {
   height: number;
   /** The edges under system bars, panels and chips. */
   coveredEdges: EdgePadding;
-  /** The height of the controls in the bottom corners of the remaining area. */
+  /** The height of the controls along the bottom of the remaining area, on approach. */
   controlsHeight: number;
 }
 
@@ -139,9 +139,9 @@ function frameApproach(vehicle: Pose, positions: Position[], frame: CameraFrame)
   const { top, right, bottom, left } = frame.coveredEdges;
   const padding = {
     top: top + PIN_MARGIN,
-    right: right + SIDE_MARGIN,
+    right: right + SIDE_MARGIN + PUCK_MARGIN,
     bottom: bottom + frame.controlsHeight + PUCK_MARGIN,
-    left: left + SIDE_MARGIN,
+    left: left + SIDE_MARGIN + PUCK_MARGIN,
   };
   const { width, height } = getInnerSize(frame, padding);
   const offsets = positions.map(position => getRelativeOffset(vehicle, position));

@@ -164,6 +164,15 @@ test("Android's back button asks before ending the trip", async () => {
   expect(screen.getByText('End this trip?')).toBeOnTheScreen();
 });
 
+test.each([
+  [310, false],
+  [290, true],
+])('%i m from the destination, the street photo is shown: %s', async (distanceM, expected) => {
+  await renderTrip({}, createFix([1000 - distanceM, 1000], { headingDeg: 90 }));
+
+  expect(screen.queryByLabelText('Street photo') !== null).toBe(expected);
+});
+
 describe('on arrival', () => {
   beforeEach(() =>
     renderTrip({ arrival: { side: 'left' } }, createFix([1000, 1000], { headingDeg: 90 })),
