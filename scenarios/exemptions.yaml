@@ -127,7 +127,7 @@
     s-a-g-b-t
       |   |
       c---d
-  ways: { sagbt: , acdb: }
+  ways: { sagbt, acdb }
   nodes:
     g: motor_vehicle=no, bus=yes
   cases:
@@ -148,7 +148,7 @@
     | | |
     | | |
     d-e-f
-  ways: { cb: oneway=yes, ba: oneway=yes, adefc: , be: }
+  ways: { cb: oneway=yes, ba: oneway=yes, adefc, be }
   cases:
     - name: one part may be driven the wrong way
       trip: a b

@@ -42,7 +42,7 @@
                 b
     s-----a
                 c
-  ways: { sa: , ab: name=North Road, ac: name=South Road }
+  ways: { sa, ab: name=North Road, ac: name=South Road }
   cases:
     - name: the left branch
       trip: s b

@@ -9,7 +9,7 @@
         |           |
         |           |
         c-----------d
-  ways: &filtered-ways { saxbt: , acdb: }
+  ways: &filtered-ways { saxbt, acdb }
   nodes:
     x: barrier=bollard
   cases:
@@ -52,10 +52,23 @@
       profile: { exemptionKinds: all }
       expected: { nodes: sacdbt }
 
+- name: row of bollards drawn as a line
+  map: |2
+        m
+    s-a-x-b-t
+      | n |
+      c---d
+  ways: { saxbt, acdb, mxn: 'highway=no, barrier=bollard' }
+  cases:
+    - name: it closes the road that crosses it
+      trip: s t
+      profile: { exemptionKinds: all }
+      expected: { nodes: sacdbt }
+
 - name: cul-de-sac behind a bollard
   map: |2
     s---x-1-t
-  ways: { sxt: }
+  ways: { sxt }
   nodes:
     x: barrier=bollard
   cases:
@@ -68,7 +81,7 @@
     s-a-1-b-t
       |   |
       c---d
-  ways: { sa: , ab: maxwidth=2.1, bt: , acdb: }
+  ways: { sa, ab: maxwidth=2.1, bt, acdb }
   cases:
     - name: a 2.6 m vehicle avoids it
       trip: s t
@@ -86,7 +99,7 @@
 - name: low bridge on the only road
   map: |2
     s---a-b---t
-  ways: { sa: , ab: maxheight=2.5, bt: }
+  ways: { sa, ab: maxheight=2.5, bt }
   cases:
     - name: the route ends before it and states the walk
       trip: s t
@@ -114,7 +127,7 @@
     s-------x---a
          /      |
       t---------b
-  ways: { sxabt: , xt: narrow=yes }
+  ways: { sxabt, xt: narrow=yes }
   cases:
     - name: an ambulance avoids it
       trip: s t

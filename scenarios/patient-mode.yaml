@@ -4,7 +4,7 @@
   map: |2
     s-----------h-----------t
     a-----------------------b
-  ways: { sht: , sabt: }
+  ways: { sht, sabt }
   nodes:
     h: traffic_calming=hump
   cases:
@@ -21,7 +21,7 @@
   map: |2
     s--------h--------t
     a-----------------b
-  ways: { sht: , sabt: }
+  ways: { sht, sabt }
   nodes:
     h: traffic_calming=table
   cases:
@@ -34,7 +34,7 @@
   map: |2
     s-h-1-i---j-t
     a-----k-----b
-  ways: { shijt: , sakbt: }
+  ways: { shijt, sakbt }
   nodes:
     h: traffic_calming=cushion
     i: traffic_calming=bump;choker
@@ -53,7 +53,7 @@
   map: |2
     s-a-------t
       b
-  ways: { sat: traffic_calming=cushion, ab: }
+  ways: { sat: traffic_calming=cushion, ab }
   cases:
     - name: it has a hump for every 80 m
       trip: s t
@@ -63,7 +63,7 @@
   map: |2
     s-a-t
       b
-  ways: { sa: , at: , ab: }
+  ways: { sa, at, ab }
   nodes:
     a: traffic_calming=table
   cases:

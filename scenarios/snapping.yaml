@@ -114,7 +114,7 @@
     a-1-3-2-b
     |       |
     c-4---5-d
-  ways: { ab: , bd: , dc: oneway=yes, ca: }
+  ways: { ab, bd, dc: oneway=yes, ca }
   cases:
     - name: both ends lie on it
       trip: 2 1
@@ -162,7 +162,7 @@
       |   |
       |   |
       c---d
-  ways: { sacdbt: , ab: access=private }
+  ways: { sacdbt, ab: access=private }
   cases:
     - name: it is not taken
       trip: s t
@@ -176,7 +176,7 @@
     |
     |  x-1-y
     b
-  ways: { bs: , sa: , at: , xy: highway=service }
+  ways: { bs, sa, at, xy: highway=service }
   cases:
     - name: a route does not start on it
       trip: 1 t
@@ -189,7 +189,7 @@
       1
 
       2
-  ways: { ab: }
+  ways: { ab }
   cases:
     - name: a point off the road states the walk
       trip: a 1

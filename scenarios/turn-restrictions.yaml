@@ -5,7 +5,7 @@
     w---x---e
         |
         s
-  ways: &arms { sx: , xn: , wx: , xe: name=East Road, nfe: }
+  ways: &arms { sx, xn, wx, xe: name=East Road, nfe }
   restrictions:
     sx x xe: restriction=no_right_turn
   cases:
@@ -74,7 +74,7 @@
 
 - name: ways that are not split at the junction
   map: *crossroads
-  ways: { sxn: , wxe: , nfe: }
+  ways: { sxn, wxe, nfe }
   restrictions:
     sxn x wxe: restriction=no_right_turn
   cases:
@@ -118,7 +118,7 @@
     a-b-c-d-e
         | | |
         g f-h
-  ways: { ab: , bc: , cd: , dehf: , df: , gc: oneway=yes }
+  ways: { ab, bc, cd, dehf, df, gc: oneway=yes }
   restrictions:
     ab bc cd df: restriction=no_right_turn
   cases:
@@ -131,7 +131,7 @@
 
 - name: ban on a slip road
   map: *crossroads
-  ways: { sx: highway=motorway_link, xn: , wx: , xe: , nfe: }
+  ways: { sx: highway=motorway_link, xn, wx, xe, nfe }
   restrictions:
     sx x xe: restriction=no_right_turn
   cases:

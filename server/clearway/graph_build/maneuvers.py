@@ -35,7 +35,7 @@ def classify_turns(edges: Records, turns: Records, is_banned_rule: Mask) -> None
                 TurnManeuver.EXIT_ROUNDABOUT if is_on_roundabout else TurnManeuver.CROSS_ROUNDABOUT
             )
             turn["exit_count"] = count_exits_left_of(edges, choices, turn["angle_deg"]) + 1
-        elif turn["to_edge"] == source["opposite_edge"] or target["link"] == source["link"]:
+        elif target["link"] == source["link"]:
             maneuver = TurnManeuver.U_TURN
         elif turn["arm_count"] == 2:
             maneuver = classify_bend(source, target, turn["angle_deg"])

@@ -20,7 +20,11 @@ MAX_OPPOSING_ALIGNMENT = -0.866
 
 def find_unsafe_no_entry_edges(edges: Records, network: Network) -> Mask:
     is_too_long = edges["length_dm"] > MAX_RUN_LENGTH_DM
-    is_unsafe: Mask = is_too_long | find_dual_carriageways(edges, network)
+    roundabout_vertices = edges["start_vertex"][has_flag(edges, EdgeFlag.ROUNDABOUT)]
+    # Nobody who enters or leaves a roundabout expects oncoming traffic on its one-way arm.
+    is_arm = np.isin(edges["start_vertex"], roundabout_vertices)
+    is_arm |= np.isin(edges["end_vertex"], roundabout_vertices)
+    is_unsafe: Mask = is_too_long | is_arm | find_dual_carriageways(edges, network)
     return has_flag(edges, EdgeFlag.NO_ENTRY) & is_unsafe
 
 

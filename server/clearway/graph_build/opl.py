@@ -32,16 +32,14 @@ class OsmObject(NamedTuple):
 
 
 def read_objects(osm_path: Path) -> Iterator[OsmObject]:
-    """Yield the tagged nodes, the highways and the relations of a sorted and complete file."""
-    highway_filter = osmium.filter.KeyFilter("highway")
-    highway_filter.enable_for(osmium.osm.WAY)
+    """Yield the tagged nodes, highways, barriers and relations of a sorted and complete file."""
+    way_filter = osmium.filter.KeyFilter("highway", "barrier")
+    way_filter.enable_for(osmium.osm.WAY)
     locations = osmium.NodeLocationsForWays(osmium.index.create_map("sparse_file_array"))
     with TemporaryDirectory() as directory:
         opl_path = Path(directory) / "roads.opl"
         with osmium.SimpleWriter(osmium.io.File(opl_path, FORMAT)) as writer:
-            osmium.apply(
-                osm_path, highway_filter, locations, osmium.filter.EmptyTagFilter(), writer
-            )
+            osmium.apply(osm_path, way_filter, locations, osmium.filter.EmptyTagFilter(), writer)
         with opl_path.open(encoding="utf-8", newline="\n") as lines:
             yield from map(parse_line, lines)
 

@@ -17,6 +17,7 @@ from clearway.graph_build.opl import (
     read_objects,
 )
 from clearway.graph_build.tables import InternTable
+from clearway.road_rules.barriers import is_barrier_line
 from clearway.road_rules.passage import RULE_KEY_PREFIXES
 from clearway.road_rules.roads import Direction, Tags, get_road_class
 from clearway.road_rules.signs import get_road_name, get_road_number, get_signpost
@@ -64,7 +65,10 @@ class OsmRoads:
 
     @property
     def tagged_nodes(self) -> Records:
-        return np.frombuffer(self.tagged_node_rows, TAGGED_NODE)
+        """Sorted by id. Of a node's several rows, one with a barrier comes first."""
+        nodes = np.frombuffer(self.tagged_node_rows, TAGGED_NODE)
+        has_barrier = np.array(["barrier" in dict(tags) for tags in self.node_tag_sets.values])
+        return nodes[np.lexsort((~has_barrier[nodes["tag_set"]], nodes["id"]))]
 
 
 def read_roads(osm_path: Path) -> OsmRoads:
@@ -88,8 +92,16 @@ def add_node(roads: OsmRoads, node: OsmObject) -> None:
 
 def add_way(roads: OsmRoads, way: OsmObject) -> None:
     tags = parse_tags(way)
-    if get_road_class(tags) is None:
-        return
+    if get_road_class(tags) is not None:
+        add_road(roads, way, tags)
+    elif "barrier" in tags and is_barrier_line(tags):
+        # A line blocks the roads that cross it, but not a road that it merely ends on.
+        tag_set = roads.node_tag_sets.intern(select_rule_tags(tags))
+        for node_id in parse_points(way)[0][1:-1]:
+            roads.tagged_node_rows.extend((node_id, tag_set))
+
+
+def add_road(roads: OsmRoads, way: OsmObject, tags: Tags) -> None:
     node_ids, lons_and_lats = parse_points(way)
     roads.point_node_ids.extend(node_ids)
     roads.point_lons_and_lats.extend(lons_and_lats)

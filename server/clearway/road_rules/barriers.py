@@ -41,6 +41,8 @@ OBSTACLE_TYPES = frozenset(
     {"bollard", "block", "planter", "bus_trap", "sump_buster", "jersey_barrier", "cycle_barrier"}
     | {"kissing_gate", "stile", "chain", "rising_bollard", "post", "wall", "turnstile"}
 )
+# Walls and kerbs are usually drawn straight across their own openings.
+LINE_TYPES = (OBSTACLE_TYPES | GATE_TYPES) - {"wall", "kerb", "yes"}
 YIELDING_BOLLARDS = frozenset({"rising", "flexible"})
 LEVEL_KERBS = frozenset({"lowered", "flush", "no"})
 UNLOCKED_VALUES = FALSE_VALUES | {"open"}
@@ -90,6 +92,11 @@ def is_emergency_filter(barrier_type: str, tags: Tags) -> bool:
         barrier_type == "bollard" and get_value(tags, "bollard") in YIELDING_BOLLARDS
     )
     return is_passable and get_value(tags, "emergency") in {"yes", "designated"}
+
+
+def is_barrier_line(way_tags: Tags) -> bool:
+    """Return whether a way, such as a row of bollards, is a barrier to the roads that cross it."""
+    return not LINE_TYPES.isdisjoint(parse_types(get_value(way_tags, "barrier")))
 
 
 def get_lock_restrictions(tags: Tags) -> Iterator[Restriction]:

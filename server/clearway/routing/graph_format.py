@@ -9,7 +9,7 @@ An *edge* is one direction of a road between two vertices. A vertex is a junctio
 way, or a node that has a rule, such as a gate. A *turn* joins two edges, and carries the rule of
 its node and of any turn restriction. Directions and turns that no profile may use are absent. A
 restriction on a sequence of three or more edges diverts that sequence onto duplicates of its edges,
-so a search needs no memory beyond its current edge.
+so a search needs no memory beyond its current edge. A U-turn is kept only where it can help.
 
 Edges are sorted along a Hilbert curve, and those that share a geometry are adjacent. Page `p` is
 edges `p * EDGES_PER_PAGE` up to the next multiple. Indexes are global, and a page's share of every

@@ -22,6 +22,8 @@ SHARED_SOURCES = (
     "routing/geometry.py",
     "routing/graph_format.py",
     "routing/heap.py",
+    "routing/kernels.py",
+    "routing/labels.py",
 )
 
 

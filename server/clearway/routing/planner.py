@@ -48,6 +48,7 @@ def plan_route(context: SearchContext, request: RouteRequest) -> Plan:
     """Return the route to the best-ranked point near the destination that the vehicle can reach."""
     origin = select_origin(context, request)
     starts = list_starts(context, origin, request)
+    start_edges = [start.span.edge for start in starts]
     cut_off_edges: set[int] = set()
     is_reachable = None
 
@@ -66,11 +67,11 @@ def plan_route(context: SearchContext, request: RouteRequest) -> Plan:
             return Plan(path, origin, destination)
         if not search.approach.is_open:
             cut_off_edges.update(search.approach.edges.tolist())
-            cut_off_edges.difference_update(start.span.edge for start in starts)
+            cut_off_edges.difference_update(start_edges)
         elif is_reachable is None:
             # That search flooded the graph. One more traversal prevents any further such search.
             is_reachable = np.zeros(len(context.graph.arrays.edges), np.bool_)
-            is_reachable[search.list_reachable_edges()] = True
+            is_reachable[search.list_reachable_edges()] = is_reachable[start_edges] = True
     raise NoRouteError("No road near destination can be reached from origin with this profile")
 
 

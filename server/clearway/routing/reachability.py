@@ -59,6 +59,7 @@ def probe_approach(traversal: Traversal) -> Approach:
     """Walk backwards from the ends until the main network is reached or nothing is left."""
     graph, costing, starts, ends, labels, generation = traversal
     edges, entries, rule_effects = graph.edges, graph.entries, costing.rule_effects
+    # `[0][:0]` is an empty list whose item type Numba can infer.
     visited, layer_ends = [0][:0], [0][:0]
     queue, next_layer = [end["edge"] for end in ends], [0][:0]
     position = main_edge_count = 0

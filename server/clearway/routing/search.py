@@ -15,6 +15,7 @@ from clearway.routing.costs import (
     IMPASSABLE,
     enters_access_only_area,
     get_span_cost,
+    get_traffic_delay_ds,
     get_turn_duration_ds,
 )
 from clearway.routing.geometry import SpanTable
@@ -123,9 +124,10 @@ def search_path(
         for index in range(len(ends)):
             if ends[index]["edge"] == edge and (cost + ends[index]["cost"], index) < best:
                 best = (cost + ends[index]["cost"], index)
-        edge_cost = edges[edge]["duration_ds"]
-        if len(overrides) or (hump_penalty_ds and edges[edge]["hump_count"]):
-            edge_cost = get_span_cost(graph, costing, edge, 0, edges[edge]["length_dm"])
+        edge_cost, length_dm = edges[edge]["duration_ds"], edges[edge]["length_dm"]
+        has_traffic = len(overrides) and get_traffic_delay_ds(overrides, edge, 0, length_dm)
+        if has_traffic or (hump_penalty_ds and edges[edge]["hump_count"]):
+            edge_cost = get_span_cost(graph, costing, edge, 0, length_dm)
         if edge_cost != IMPASSABLE:
             relax_turns(edge, cost + edge_cost, edge)
     if heap[0] >= len(heap) - HEAP_RESERVE:

@@ -24,9 +24,11 @@ def compare_routes(
 ) -> RouteComparison:
     local_time = get_local_departure(request, time_zone)
     exempt_plan, non_exempt_plan = plan_both_routes(graph, traffic, request, local_time)
-    exempt = non_exempt = describe_route(graph, request, non_exempt_plan, local_time)
-    if exempt_plan is not non_exempt_plan:
-        exempt = describe_route(graph, request, exempt_plan, local_time)
+    exempt = non_exempt = describe_route(graph, request, exempt_plan, local_time)
+    if non_exempt_plan is not exempt_plan:
+        profile = request.profile.model_copy(update={"use_exemptions": False})
+        public_request = request.model_copy(update={"profile": profile})
+        non_exempt = describe_route(graph, public_request, non_exempt_plan, local_time)
     return RouteComparison(
         exempt=exempt, non_exempt=non_exempt, time_saved_s=non_exempt.duration_s - exempt.duration_s
     )
