@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../navigation/routes';
 import { Button } from '../../../shared/components/Button';
+import { DiscardChangesGuard } from '../../../shared/components/DiscardChangesGuard';
 import { Screen } from '../../../shared/components/Screen';
 import { getServices } from '../../../shared/services/services';
 import { findVehicle, storeVehicle } from '../../../store/vehicleStore';
 import { DeleteVehicleButton } from '../components/DeleteVehicleButton';
-import { DiscardChangesGuard } from '../components/DiscardChangesGuard';
 import { VehicleFormFields } from '../components/VehicleFormFields';
 import { useVehicleForm } from '../hooks/useVehicleForm';
 
@@ -45,7 +45,10 @@ export function VehicleEditorScreen({
       footer={<Button label={t('vehicle.save')} onPress={() => void submitForm()} />}
     >
       <VehicleFormFields form={form} />
-      <DiscardChangesGuard hasChanges={form.formState.isDirty && status === 'editing'} />
+      <DiscardChangesGuard
+        hasChanges={form.formState.isDirty && status === 'editing'}
+        message={t('vehicle.discardMessage')}
+      />
     </Screen>
   );
 }

@@ -1,10 +1,18 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
+import { ConfirmDialog } from './ConfirmDialog';
+
+interface DiscardChangesGuardProps {
+  hasChanges: boolean;
+  message: string;
+}
 
 /** Asks before Back, the system's back button or a swipe leaves a screen with unsaved changes. */
-export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
+export function DiscardChangesGuard({
+  hasChanges,
+  message,
+}: DiscardChangesGuardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -14,10 +22,10 @@ export function DiscardChangesGuard({ hasChanges }: { hasChanges: boolean }): Re
   return (
     blockedAction && (
       <ConfirmDialog
-        title={t('vehicle.discard.title')}
-        message={t('vehicle.discard.message')}
-        confirmLabel={t('vehicle.discard.confirm')}
-        cancelLabel={t('vehicle.discard.cancel')}
+        title={t('common.discard.title')}
+        message={message}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
         onConfirm={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);
