@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
-import { spacing } from '../../../shared/constants/theme';
+import { sizes, spacing } from '../../../shared/constants/theme';
 import { RoadNumberBadge } from '../../map/components/RoadNumberBadge';
 
 /** Longer text takes the smaller size, at which two lines are barely taller than one. */
-const MAX_LARGE_CHARACTER_COUNT = 23;
+const MAX_LARGE_CHARACTER_COUNTS = { smallPhone: 20, standard: 23 };
 
 interface RoadTitleProps {
   title: string;
@@ -14,7 +14,9 @@ interface RoadTitleProps {
 
 export function RoadTitle({ title, roadNumber }: RoadTitleProps): ReactElement {
   const badgeText = roadNumber && roadNumber !== title ? roadNumber : '';
-  const isLong = title.length + badgeText.length > MAX_LARGE_CHARACTER_COUNT;
+  const widthClass =
+    useWindowDimensions().width < sizes.dockedPanelWidth ? 'smallPhone' : 'standard';
+  const isLong = title.length + badgeText.length > MAX_LARGE_CHARACTER_COUNTS[widthClass];
   return (
     <View style={styles.row}>
       <AppText variant={isLong ? 'action' : 'heading'} numberOfLines={2} style={styles.title}>
