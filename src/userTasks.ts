@@ -1,6 +1,8 @@
 import { startEntitlementChecks } from './features/billing/entitlementChecks';
 import { startGuidance } from './features/guidance/runtime/startGuidance';
 import { startPositionTracking } from './features/map/position/positionTracking';
+import { deleteRegionStorage } from './features/offline/downloads/storageCleanup';
+import { startOfflineRegions } from './features/offline/startOfflineRegions';
 import { startTrafficSync } from './features/routing/trafficSync';
 import { startVehicleSync } from './features/vehicle/vehicleSync';
 import { startPlaceSync } from './features/search/placeSync';
@@ -9,7 +11,7 @@ import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscri
 import { deleteUserStores } from './store/persistedStore';
 
 /** Starts the work that runs while a user is signed in. That user's stores are already loaded. */
-export function startUserTasks(): Unsubscribe {
+export function startUserTasks(userId: string): Unsubscribe {
   return combineUnsubscribes([
     startEntitlementChecks(),
     startVehicleSync(),
@@ -18,10 +20,12 @@ export function startUserTasks(): Unsubscribe {
     startGuidance(),
     startPlaceSync(),
     startShareEventSync(),
+    startOfflineRegions(userId),
   ]);
 }
 
 /** Removes everything that a deleted account kept on this phone. Its tasks have already stopped. */
 export async function deleteUserData(userId: string): Promise<void> {
   await deleteUserStores(userId);
+  await deleteRegionStorage(userId);
 }

@@ -26,6 +26,7 @@ interface Registration {
 
 const storedValueSchema = z.object({ version: z.number(), state: z.unknown() });
 const registrations: Record<StoreScope, Registration[]> = { device: [], user: [] };
+const pendingWrites = new Set<Promise<void>>();
 
 export function createPersistedStore<State extends object>(
   options: PersistedStoreOptions<State>,
@@ -35,7 +36,11 @@ export function createPersistedStore<State extends object>(
     name: options.name,
     attach: async key => {
       store.setState(await readState(key, options), true);
-      const stopSaving = store.subscribe(state => void writeState(key, options.version, state));
+      const stopSaving = store.subscribe(state => {
+        const write = writeState(key, options.version, state);
+        pendingWrites.add(write);
+        void write.then(() => pendingWrites.delete(write));
+      });
       return () => {
         stopSaving();
         store.setState(options.initialState, true);
@@ -43,6 +48,11 @@ export function createPersistedStore<State extends object>(
     },
   });
   return store;
+}
+
+/** Resolves once every change made so far has been written. */
+export async function waitForStoreWrites(): Promise<void> {
+  await Promise.all([...pendingWrites]);
 }
 
 export function attachDeviceStores(): Promise<Unsubscribe> {

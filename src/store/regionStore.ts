@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { AccountRegion } from '../shared/api/generated';
 import type { Unsubscribe } from '../shared/services/subscription';
 import { createPersistedStore } from './persistedStore';
 
@@ -79,9 +80,7 @@ export const useRegionStore = createPersistedStore({
   initialState: { regions: [], deletedIds: [], dataVersion: null },
 });
 
-export type RegionFields = Pick<Region, 'id' | 'name' | 'bbox' | 'packBytes' | 'tileBytes'>;
-
-export function createRegion(fields: RegionFields): Region {
+export function createRegion(fields: AccountRegion): Region {
   return {
     ...fields,
     hasUnsentName: false,
@@ -91,6 +90,10 @@ export function createRegion(fields: RegionFields): Region {
     tileFraction: 0,
     updatedAt: Date.now(),
   };
+}
+
+export function isOnPhone({ installedPack, download }: Region): boolean {
+  return installedPack !== null || download !== null;
 }
 
 export function getRegions(): Region[] {

@@ -25,7 +25,8 @@ export const browserTilePacks: TilePackService = {
     const cache = await caches.open(CACHE_NAME_PREFIX + request.name);
     let sizeBytes = 0;
     for (const [index, url] of urls.entries()) {
-      const response = (await cache.match(url)) ?? (await fetchMapResource(url, request.signal));
+      // Like Mapbox, it takes a tile from any pack that already holds it.
+      const response = (await caches.match(url)) ?? (await fetchMapResource(url, request.signal));
       const content = await response.blob();
       await cache.put(url, new Response(content));
       sizeBytes += content.size;

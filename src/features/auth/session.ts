@@ -63,7 +63,7 @@ export async function openSession(user: Account, entitlement?: Entitlement): Pro
   }
   stopSessionTasks = combineUnsubscribes([
     watchRequestErrors(handleRequestError),
-    startUserTasks(),
+    startUserTasks(user.id),
     startLiveUpdates(sessionToken),
     useTripStore.subscribe(signOutIfRevoked),
     stopAuthorisingRequests,

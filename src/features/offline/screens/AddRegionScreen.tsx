@@ -1,6 +1,98 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../../shared/components/Screen';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radii, shadows, spacing } from '../../../shared/constants/theme';
+import type { EdgePadding } from '../../../shared/services/mapView';
+import { AppMap } from '../../map/components/AppMap';
+import { MapCamera } from '../../map/components/MapCamera';
+import { PositionPuck } from '../../map/components/MapPuck';
+import { addMargin, useMapLayout } from '../../map/hooks/useMapLayout';
+import { useMeasuredHeight } from '../../map/hooks/useMeasuredHeight';
+import { AddRegionForm } from '../components/AddRegionForm';
+import { AddRegionToolbar, TOOLBAR_HEIGHT } from '../components/AddRegionToolbar';
+import { RegionOutlines } from '../components/RegionOutlines';
+import { DrawingSurface, SelectionBox } from '../components/SelectionBox';
+import { useAreaSelection } from '../hooks/useAreaSelection';
+import type { Rect } from '../utils/selectionRect';
+
+/** Positions the box until the panel has been measured. */
+const ESTIMATED_PANEL_HEIGHT = 260;
+/** Keeps the handles clear of the attribution and of the system's back gesture. */
+const FRAME_MARGIN = 44;
 
 export function AddRegionScreen(): ReactElement {
-  return <Screen>{null}</Screen>;
+  const { isDocked, insets, panelFrame, getCoveredEdges } = useMapLayout();
+  const [panelHeight, handlePanelLayout] = useMeasuredHeight();
+  const [isDrawing, setIsDrawing] = useState(false);
+  const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
+  const coveredEdges = {
+    ...getCoveredEdges({ top: 0, bottom: panelHeight || ESTIMATED_PANEL_HEIGHT }),
+    top: toolbarBottom - spacing.xl,
+  };
+  const frame = useFrame(addMargin(coveredEdges, FRAME_MARGIN));
+  const { rect, bbox, cameraTarget, handleRectChange, handleViewportChange, changeZoom } =
+    useAreaSelection(frame);
+
+  const finishDrawing = useCallback(() => {
+    setIsDrawing(false);
+    handleRectChange();
+  }, [handleRectChange]);
+
+  return (
+    <View style={styles.screen}>
+      <AppMap
+        attributionPosition={{
+          left: coveredEdges.left + spacing.md,
+          bottom: coveredEdges.bottom + spacing.xs,
+        }}
+        onViewportChange={handleViewportChange}
+      >
+        <MapCamera target={cameraTarget} />
+        <RegionOutlines />
+        <PositionPuck isCompact />
+      </AppMap>
+      <SelectionBox rect={rect} frame={frame} onChange={handleRectChange} />
+      {isDrawing && <DrawingSurface rect={rect} frame={frame} onChange={finishDrawing} />}
+      <AddRegionToolbar isDrawing={isDrawing} onDrawingChange={setIsDrawing} onZoom={changeZoom} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.panelFrame, panelFrame, { paddingTop: insets.top }]}
+      >
+        <View
+          onLayout={handlePanelLayout}
+          style={[styles.panel, isDocked && styles.dockedPanel, { paddingBottom: insets.bottom }]}
+        >
+          <AddRegionForm bbox={bbox} />
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
 }
+
+function useFrame({ left, top, right, bottom }: EdgePadding): Rect {
+  const { width, height } = useWindowDimensions();
+  return useMemo(
+    () => ({ left, top, right: width - right, bottom: height - bottom }),
+    [left, top, right, bottom, width, height],
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  panelFrame: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.accentBorder,
+    backgroundColor: colors.background,
+    boxShadow: shadows.overMap,
+  },
+  dockedPanel: { marginLeft: spacing.md },
+});
