@@ -42,7 +42,12 @@ input {
 }
 @media (width < 1140px) {
   .workbench > aside {
-    width: 340px;
+    width: 360px;
+  }
+}
+@media (width < 1400px) {
+  .workbench:has(.landscape) > aside {
+    width: 360px;
   }
 }
 .workbench header {

@@ -1,5 +1,7 @@
+import axios from 'axios';
 import type { ReactElement } from 'react';
 import { checkLocationPermission } from '../../../src/features/map/position/locationPermission';
+import { useSessionStore } from '../../../src/store/sessionStore';
 import { Section, SegmentedControl, Switch } from './controls';
 
 const BILLING_OUTCOMES = { Succeed: 'succeed', Fail: 'fail', Cancel: 'cancel' } as const;
@@ -8,6 +10,7 @@ const SHARE_OUTCOMES = { Send: 'shared', Cancel: 'cancelled' } as const;
 export function PhoneSection(): ReactElement {
   const { simulator, previewServices } = window;
   const { network, permissions, billing, share } = previewServices;
+  const user = useSessionStore(state => state.user);
 
   function setLocationPermission(isGranted: boolean): void {
     permissions.locationStatus = isGranted ? 'granted' : 'refused';
@@ -35,15 +38,25 @@ export function PhoneSection(): ReactElement {
         onChange={setLocationPermission}
       />
       <SegmentedControl
-        label="Purchases"
-        options={BILLING_OUTCOMES}
-        onChange={outcome => (billing.outcome = outcome)}
-      />
-      <SegmentedControl
         label="Share sheet"
         options={SHARE_OUTCOMES}
         onChange={outcome => (share.outcome = outcome)}
       />
+      <SegmentedControl
+        label="Purchases"
+        options={BILLING_OUTCOMES}
+        onChange={outcome => (billing.outcome = outcome)}
+      />
+      {user?.authMethod === 'email' && (
+        <button className="link-button" onClick={() => void expireEntitlement(user.email)}>
+          End this account's plan to see the Paywall
+        </button>
+      )}
     </Section>
   );
+}
+
+async function expireEntitlement(email: string): Promise<void> {
+  const { apiUrl } = window.previewServices.config;
+  await axios.post(`${apiUrl}/dev/accounts/expire-entitlement`, { email });
 }

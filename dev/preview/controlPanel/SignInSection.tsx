@@ -12,7 +12,7 @@ export function SignInSection(): ReactElement {
   const code = useLatestCode();
   return (
     <Section title="Sign in">
-      <p className="hint">Sign in with any email address. Its code arrives here.</p>
+      <p className="hint">Use any email address. Its code arrives here.</p>
       <div className="email-code" role="status" aria-label="Latest code">
         {code ? <CopyButton key={code} text={code} /> : 'No code yet'}
       </div>

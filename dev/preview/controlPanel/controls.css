@@ -25,7 +25,8 @@
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
-.workbench a {
+.workbench a,
+.link-button {
   color: var(--accent);
   text-decoration: none;
 }
@@ -83,7 +84,17 @@
 }
 .slider input {
   min-width: 0;
-  accent-color: var(--accent);
+  appearance: none;
+  height: 24px;
+  background: linear-gradient(var(--handle) 0 0) center / 100% 4px no-repeat;
+  cursor: pointer;
+}
+.slider input::-webkit-slider-thumb {
+  appearance: none;
+  width: 18px;
+  height: 18px;
+  border-radius: 50%;
+  background: var(--accent);
 }
 .slider span {
   color: var(--secondary);

@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 import { HttpStatusCode } from 'axios';
 import { Image } from 'expo-image';
+import { formatDate } from '../../i18n/units';
 import { queryClient } from '../../shared/api/client';
 import { captureUnexpectedError, getErrorStatus } from '../../shared/api/errors';
 import { findStreetImage, type Position, type StreetImage } from '../../shared/api/generated';
@@ -33,6 +34,11 @@ export async function prefetchStreetPhoto(destination: Position): Promise<void> 
   } catch (error) {
     captureUnexpectedError(error);
   }
+}
+
+export function formatCaptureDate(capturedOn: string): string {
+  // A date without a time is parsed as UTC, which is the previous day west of Greenwich.
+  return formatDate(`${capturedOn}T00:00:00`);
 }
 
 async function fetchStreetPhoto(position: Position): Promise<StreetImage | null> {

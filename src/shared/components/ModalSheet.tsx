@@ -1,6 +1,14 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +39,9 @@ export function ModalSheet({
 }: ModalSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // Some backdrop always stays tappable: beside the sheet in landscape, otherwise above it.
+  const paddingTop = insets.top + (width > height ? 0 : sizes.touchTarget);
   const { gesture, dragStyle } = useDragToClose(onClose);
   return (
     <Modal
@@ -43,12 +54,12 @@ export function ModalSheet({
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
           <Pressable
             role="button"
             aria-label={t('common.close')}
             onPress={onClose}
-            style={styles.backdrop}
+            style={StyleSheet.absoluteFill}
           />
           <Animated.View
             style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }, dragStyle]}
@@ -99,8 +110,7 @@ function useDragToClose(onClose: () => void) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  backdrop: { flexGrow: 1, minHeight: sizes.touchTarget },
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -27,5 +27,10 @@ export function createPositionPlace({ lat, lon }: Position, fields: Partial<Plac
 /** Returns what the address adds to the label, for display: "Easton, BS5 0NY". It can be empty. */
 export function getAddressDetail({ label, address }: Place): string {
   const detail = address.startsWith(label) ? address.slice(label.length) : address;
-  return detail.replace(/^, /, '').replace(POSTCODE_SPACE_PATTERN, NO_BREAK_SPACE);
+  return preventPostcodeWrap(detail.replace(/^, /, ''));
+}
+
+/** Keeps the postcode at the end of `address` on one line. */
+export function preventPostcodeWrap(address: string): string {
+  return address.replace(POSTCODE_SPACE_PATTERN, NO_BREAK_SPACE);
 }

@@ -5,6 +5,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { spacing } from '../../../shared/constants/theme';
 import { formatCoordinates } from '../../../shared/utils/geo';
 import { getAddressDetail } from '../../../shared/utils/places';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import type { PlaceDetails } from '../hooks/usePlaceDetails';
 import { StreetPhoto } from './StreetPhoto';
 
@@ -14,6 +15,7 @@ const MAX_LARGE_TITLE_LENGTH = 32;
 export function PlaceSummary({ place, words }: PlaceDetails): ReactElement {
   const { t } = useTranslation();
   const { label, matchType } = place;
+  const isCompact = useIsWindowShort();
   const coordinates = formatCoordinates(place);
   const addressDetail = place.address === coordinates ? '' : getAddressDetail(place);
   return (
@@ -22,7 +24,7 @@ export function PlaceSummary({ place, words }: PlaceDetails): ReactElement {
         <AppText
           role="heading"
           variant={label.length > MAX_LARGE_TITLE_LENGTH ? 'action' : 'heading'}
-          numberOfLines={3}
+          numberOfLines={isCompact ? 2 : 3}
         >
           {label}
         </AppText>

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../shared/components/AppText';
 import { SheetHandle } from '../../../shared/components/SheetHandle';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, shadows, spacing } from '../../../shared/constants/theme';
+import { colors, radii, shadows, sizes, spacing } from '../../../shared/constants/theme';
 import { useSheetDrag } from '../../guidance/hooks/useSheetDrag';
 import { useMapLayout } from '../../map/hooks/useMapLayout';
 
@@ -14,7 +14,7 @@ interface PreviewPanelProps {
   title: string;
   children: ReactNode;
   /** Stays visible however much `children` scroll. */
-  actions: ReactNode;
+  footer: ReactNode;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -22,7 +22,7 @@ interface PreviewPanelProps {
 export function PreviewPanel({
   title,
   children,
-  actions,
+  footer,
   onLayout,
 }: PreviewPanelProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function PreviewPanel({
       >
         {!isDocked && (
           <GestureDetector gesture={gesture}>
-            <View collapsable={false}>
+            <View collapsable={false} style={isOpen && styles.overlappingToggle}>
               <Touchable
                 aria-label={t('destination.toggleDetails')}
                 aria-expanded={isOpen}
@@ -70,7 +70,7 @@ export function PreviewPanel({
             {children}
           </ScrollView>
         )}
-        <View style={styles.actions}>{actions}</View>
+        <View style={styles.footer}>{footer}</View>
       </View>
     </View>
   );
@@ -88,7 +88,9 @@ const styles = StyleSheet.create({
   },
   bottomPanel: { maxHeight: '66%' },
   dockedPanel: { maxHeight: '99%', paddingTop: spacing.md },
-  toggle: { paddingHorizontal: spacing.lg },
+  // Reaches into the content, so that the handle is a full-size touch target.
+  overlappingToggle: { alignSelf: 'center', marginBottom: -spacing.xl, zIndex: 1 },
+  toggle: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   content: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg },
-  actions: { paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm + 2, paddingTop: spacing.sm + 2, paddingHorizontal: spacing.lg },
 });

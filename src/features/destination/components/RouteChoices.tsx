@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { formatClockTime, formatDistance, formatDuration } from '../../../i18n/units';
 import type { Route } from '../../../shared/api/generated';
 import { AppText } from '../../../shared/components/AppText';
-import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { useClock } from '../../map/hooks/useClock';
+import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import type { RoutePlan } from '../hooks/useRoutePlan';
 import { hasTwoRoutes, type RouteChoice } from '../utils/routeChoice';
-import { listRouteNotes } from '../utils/routeNotes';
 
 interface RouteChoicesProps {
   plan: RoutePlan;
@@ -19,41 +18,27 @@ interface RouteChoicesProps {
   onChoose: (choice: RouteChoice) => void;
 }
 
-/** The routes side by side, with notes on the chosen one. */
 export function RouteChoices({ plan, choice, onChoose }: RouteChoicesProps): ReactElement {
   const { t } = useTranslation();
-  const units = useSettingsStore(state => state.units);
   const isComparison = hasTwoRoutes(plan);
   return (
-    <>
-      <View role="radiogroup" aria-label={t('destination.routes.label')} style={styles.cards}>
+    <View role="radiogroup" aria-label={t('destination.routes.label')} style={styles.cards}>
+      <RouteCard
+        title={t(isComparison ? 'destination.routes.exempt' : 'destination.routes.only')}
+        route={plan.exempt}
+        timeSavedS={plan.timeSavedS}
+        isSelected={choice === 'exempt' || !isComparison}
+        onPress={() => onChoose('exempt')}
+      />
+      {isComparison && (
         <RouteCard
-          title={t(isComparison ? 'destination.routes.exempt' : 'destination.routes.only')}
-          route={plan.exempt}
-          timeSavedS={plan.timeSavedS}
-          isSelected={choice === 'exempt' || !isComparison}
-          onPress={() => onChoose('exempt')}
+          title={t('destination.routes.nonExempt')}
+          route={plan.nonExempt}
+          isSelected={choice === 'nonExempt'}
+          onPress={() => onChoose('nonExempt')}
         />
-        {isComparison && (
-          <RouteCard
-            title={t('destination.routes.nonExempt')}
-            route={plan.nonExempt}
-            isSelected={choice === 'nonExempt'}
-            onPress={() => onChoose('nonExempt')}
-          />
-        )}
-      </View>
-      <View aria-live="polite" style={styles.notes}>
-        {listRouteNotes(plan, plan[choice], units).map(({ text, icon, color }) => (
-          <View key={text} style={styles.note}>
-            <Icon name={icon} size={22} color={color} />
-            <AppText variant="bodyStrong" color={color} style={styles.noteText}>
-              {text}
-            </AppText>
-          </View>
-        ))}
-      </View>
-    </>
+      )}
+    </View>
   );
 }
 
@@ -74,6 +59,7 @@ function RouteCard({
 }: RouteCardProps): ReactElement {
   const { t } = useTranslation();
   const units = useSettingsStore(state => state.units);
+  const isCompact = useIsWindowShort();
   // The arrival time advances while the crew waits, but the clock can be up to a minute behind.
   const arrivalAt = Math.max(
     Date.parse(route.etaAt),
@@ -84,12 +70,12 @@ function RouteCard({
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={[styles.card, isCompact && styles.compactCard, isSelected && styles.selectedCard]}
     >
       <AppText variant="captionStrong" color={isSelected ? 'accent' : 'secondary'}>
         {title}
       </AppText>
-      <AppText variant="headline" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant={isCompact ? 'heading' : 'headline'} numberOfLines={1} adjustsFontSizeToFit>
         {formatDuration(route.durationS)}
       </AppText>
       <AppText variant="caption" color="secondary">
@@ -119,8 +105,6 @@ const styles = StyleSheet.create({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
+  compactCard: { paddingVertical: spacing.xs },
   selectedCard: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  notes: { gap: spacing.xs },
-  note: { flexDirection: 'row', gap: spacing.sm },
-  noteText: { flex: 1 },
 });

@@ -12,8 +12,8 @@ import { spacing } from '../../../shared/constants/theme';
 import { openLocationSettings } from '../../map/position/locationPermission';
 import type { RouteProblem } from '../hooks/useRoutePlan';
 
-/** The height of the route cards and one note, so the panel keeps its size when they arrive. */
-const PENDING_HEIGHT = 142;
+/** Close to the height of the route cards and one note, which replace the spinner. */
+const PENDING_HEIGHT = 132;
 
 const PROBLEM_ICONS: Record<RouteProblem, IconName> = {
   permissionRefused: 'map-marker-off-outline',

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../i18n/units';
 import { isConnectionError } from '../../../shared/api/errors';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
@@ -11,8 +10,8 @@ import { Spinner } from '../../../shared/components/Spinner';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, shadows, spacing } from '../../../shared/constants/theme';
 import type { Place } from '../../../shared/types/place';
-import { useNetworkStore } from '../../../store/networkStore';
-import { createStreetPhotoQuery } from '../streetPhotos';
+import { useNetworkStore, watchReconnection } from '../../../store/networkStore';
+import { createStreetPhotoQuery, formatCaptureDate } from '../streetPhotos';
 import { StreetPhotoSheet } from './StreetPhotoSheet';
 
 const PLACEHOLDERS = {
@@ -37,6 +36,8 @@ export function StreetPhoto({ destination, variant }: StreetPhotoProps): ReactEl
   });
   const [failedUrl, setFailedUrl] = useState<string>();
   const [isEnlarged, setIsEnlarged] = useState(false);
+
+  useEffect(() => watchReconnection(() => setFailedUrl(undefined)), []);
 
   const isOffline = !isOnline || isConnectionError(error);
   if (!photo || photo.url === failedUrl || (isOffline && variant === 'panel')) {
@@ -69,7 +70,9 @@ export function StreetPhoto({ destination, variant }: StreetPhotoProps): ReactEl
         />
         <View style={styles.caption}>
           <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
-            {photo.capturedOn ? formatDate(photo.capturedOn) : t('destination.photo.undated')}
+            {photo.capturedOn
+              ? formatCaptureDate(photo.capturedOn)
+              : t('destination.photo.undated')}
           </AppText>
         </View>
       </Touchable>

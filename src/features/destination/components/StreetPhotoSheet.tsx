@@ -2,13 +2,13 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { formatDate } from '../../../i18n/units';
 import type { StreetImage } from '../../../shared/api/generated';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { ModalSheet } from '../../../shared/components/ModalSheet';
 import { colors, radii } from '../../../shared/constants/theme';
 import type { Place } from '../../../shared/types/place';
+import { formatCaptureDate } from '../streetPhotos';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.6;
 
@@ -35,7 +35,7 @@ export function StreetPhotoSheet({
       />
       <AppText color="secondary">
         {photo.capturedOn
-          ? t('destination.photo.takenOn', { date: formatDate(photo.capturedOn) })
+          ? t('destination.photo.takenOn', { date: formatCaptureDate(photo.capturedOn) })
           : t('destination.photo.undated')}
       </AppText>
       <Button variant="secondary" label={t('destination.done')} onPress={onClose} />

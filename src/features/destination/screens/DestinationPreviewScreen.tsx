@@ -8,6 +8,7 @@ import { PreviewActions } from '../components/PreviewActions';
 import { PreviewMap } from '../components/PreviewMap';
 import { PreviewPanel } from '../components/PreviewPanel';
 import { RouteChoices } from '../components/RouteChoices';
+import { RouteNoteList } from '../components/RouteNoteList';
 import { PendingRoutes, RouteProblemMessage } from '../components/RouteStatus';
 import { usePlaceDetails } from '../hooks/usePlaceDetails';
 import { useRoutePlan } from '../hooks/useRoutePlan';
@@ -36,7 +37,12 @@ function DestinationPreview({ destination }: { destination: Place }): ReactEleme
       />
       <PreviewPanel
         title={destination.label}
-        actions={<PreviewActions {...details} planState={planState} choice={choice} />}
+        footer={
+          <>
+            {status === 'ready' && <RouteNoteList plan={planState.plan} choice={choice} />}
+            <PreviewActions {...details} planState={planState} choice={choice} />
+          </>
+        }
         onLayout={measurePanel}
       >
         <PlaceSummary {...details} />

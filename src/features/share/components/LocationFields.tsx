@@ -7,6 +7,7 @@ import { IconTile } from '../../../shared/components/IconTile';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { formatCoordinates } from '../../../shared/utils/geo';
 import { formatGridReference } from '../../../shared/utils/osGrid';
+import { preventPostcodeWrap } from '../../../shared/utils/places';
 import { formatNearbyAddress, type LocationCard } from '../locationCard';
 import { createLookup, type Lookup } from '../positionLookups';
 
@@ -23,7 +24,7 @@ export function LocationFields({ card }: { card: LocationCard }): ReactElement {
         label={t('share.fields.nearestAddress')}
         lookup={
           nearestAddress.status === 'found'
-            ? createLookup(formatNearbyAddress(nearestAddress.value))
+            ? createLookup(preventPostcodeWrap(formatNearbyAddress(nearestAddress.value)))
             : nearestAddress
         }
       />

@@ -15,6 +15,8 @@ import { createLocationMessage } from '../shareMessages';
 import { LocationFields } from './LocationFields';
 import { ShareButtons } from './ShareButtons';
 
+const MAX_LARGE_NAME_LENGTH = 20;
+
 /** The crew's position, to read out, share or copy. Visible while mounted. */
 export function ShareLocationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -54,6 +56,7 @@ function LocationCardSheet({ location, onClose }: LocationCardSheetProps): React
 
 function CardHeader({ fix, road, headingDeg }: CrewLocation): ReactElement {
   const { t } = useTranslation();
+  const roadName = road ? formatRoadName(road) : t('share.roadUnknown');
   return (
     <View>
       <View style={styles.overline}>
@@ -64,15 +67,21 @@ function CardHeader({ fix, road, headingDeg }: CrewLocation): ReactElement {
           {`${formatFixTime(fix)} · ${formatAccuracy(fix.accuracyM)}`}
         </AppText>
       </View>
-      <View style={styles.road}>
-        <AppText variant="title" style={styles.roadName}>
-          {road ? formatRoadName(road) : t('share.roadUnknown')}
+      <View style={styles.roadAndHeading}>
+        <View style={styles.road}>
+          <AppText
+            variant={roadName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            numberOfLines={3}
+            style={styles.roadName}
+          >
+            {roadName}
+          </AppText>
+          {road?.name && road.roadNumber ? <RoadNumberBadge roadNumber={road.roadNumber} /> : null}
+        </View>
+        <AppText variant="heading" color="accent">
+          {headingDeg === null ? t('map.headingUnknown') : formatCardHeading(headingDeg)}
         </AppText>
-        {road?.name && road.roadNumber ? <RoadNumberBadge roadNumber={road.roadNumber} /> : null}
       </View>
-      <AppText variant="heading" color="accent">
-        {headingDeg === null ? t('map.headingUnknown') : formatCardHeading(headingDeg)}
-      </AppText>
     </View>
   );
 }
@@ -84,6 +93,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginBottom: spacing.xs,
   },
-  road: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  roadAndHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xl,
+  },
+  road: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   roadName: { flexShrink: 1 },
 });
