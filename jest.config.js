@@ -6,20 +6,35 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
   'expo',
   '@expo',
   '@shopify/flash-list',
-  '@sentry/react-native',
+  '@sentry',
   '@rnmapbox',
   'cheap-ruler',
   'flatqueue',
   'geodesy',
+  'tinyqueue',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
-  testTimeout: 30_000,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`],
+};
+
+const PACK_TESTS = '**/*.pack.test.{ts,tsx}';
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    { ...sharedConfig, displayName: 'app', testMatch: ['**/*.test.{ts,tsx}', `!${PACK_TESTS}`] },
+    // These read real region packs, which the server's importer builds once before they run.
+    {
+      ...sharedConfig,
+      displayName: 'packs',
+      testMatch: [PACK_TESTS],
+      globalSetup: '<rootDir>/dev/testing/buildPackFixtures.ts',
+    },
+  ],
 };
