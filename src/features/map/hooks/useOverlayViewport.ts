@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import type { MapViewport } from '../../../shared/services/mapView';
 import type { BoundingBox } from '../../../shared/utils/geo';
 
-export const MIN_OVERLAY_ZOOM = 15.5;
+const MIN_OVERLAY_ZOOM = 15.5;
 const ZOOM_STEP = 0.5;
 /** 70 to 110 m in the UK. */
 const BOUNDS_STEP_DEG = 0.001;
