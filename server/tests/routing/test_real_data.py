@@ -1,6 +1,4 @@
-import os
 from itertools import islice
-from pathlib import Path
 from random import Random
 
 import pytest
@@ -14,6 +12,7 @@ from benchmarks.routing_trips import (
 from clearway.vehicles.schemas import ExemptionKind
 from tests.routing.raw_osm import RawOsm, get_key
 from tests.routing.support import compute_routes, create_request_body
+from tests.support.extracts import get_extract_path
 
 pytestmark = pytest.mark.real_data
 
@@ -22,9 +21,7 @@ TRIP_COUNT = 400
 
 @pytest.fixture(scope="module")
 def osm_path():
-    if not os.environ.get("OSM_EXTRACT_DIRECTORY"):
-        pytest.skip("OSM_EXTRACT_DIRECTORY is not set")
-    return Path(os.environ["OSM_EXTRACT_DIRECTORY"]) / "bristol-2026.osm.pbf"
+    return get_extract_path("bristol-2026.osm.pbf")
 
 
 @pytest.fixture(scope="module")
