@@ -22,7 +22,10 @@ export function PhoneFrame({ orientation }: { orientation: Orientation }): React
   parameters.set('view', 'app');
   return (
     <View onLayout={event => setAreaSize(event.nativeEvent.layout)} style={styles.area}>
-      <div className={`phone ${orientation}`} style={{ ...frameSize, scale }}>
+      <div
+        className={`phone ${orientation}`}
+        style={{ ...frameSize, transform: `scale(${scale})` }}
+      >
         <div className="status-bar" aria-hidden>
           <span>{formatClockTime(now.getTime())}</span>
           <span className="camera" />
