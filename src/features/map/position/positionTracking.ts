@@ -3,6 +3,7 @@ import { getServices } from '../../../shared/services/services';
 import { combineUnsubscribes, type Unsubscribe } from '../../../shared/services/subscription';
 import { watchReconnection } from '../../../store/networkStore';
 import { usePositionStore } from '../../../store/positionStore';
+import { loadRoads } from '../roads/loadRoads';
 import { RoadTracker } from '../roads/RoadTracker';
 import { FixFilter } from './FixFilter';
 import { HeadingSelector } from './HeadingSelector';
@@ -41,7 +42,7 @@ function startSensors(): Unsubscribe {
   const { location, compass } = getServices();
   const fixFilter = new FixFilter();
   const headingSelector = new HeadingSelector();
-  const roadTracker = new RoadTracker(roadState => usePositionStore.setState(roadState));
+  const roadTracker = new RoadTracker(loadRoads, roadState => usePositionStore.setState(roadState));
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleFix(fix: PositionFix): void {

@@ -2,8 +2,7 @@ import { isAxiosError } from 'axios';
 import type { Position } from '../../../shared/api/generated';
 import { captureError } from '../../../shared/services/services';
 import { getCell, getCellBox } from '../utils/gridCells';
-import { loadRoads } from './loadRoads';
-import { RoadNetwork } from './RoadNetwork';
+import { RoadNetwork, type RoadLoader } from './RoadNetwork';
 
 /** About 130 m: one cell's network holds every road that a fix in the cell can match. */
 const CELL_MARGIN_FRACTION = 0.12;
@@ -20,7 +19,10 @@ export class RoadCellCache {
   private readonly cells = new Map<string, CellState>();
   private readonly abortController = new AbortController();
 
-  constructor(private readonly onCellSettled: () => void) {}
+  constructor(
+    private readonly loadRoads: RoadLoader,
+    private readonly onCellSettled: () => void,
+  ) {}
 
   /** Returns the state of the cell at `position`, and starts loading it if it is missing. */
   requestCell(position: Position): CellState {
@@ -46,7 +48,10 @@ export class RoadCellCache {
   private async loadCell(key: string, position: Position): Promise<void> {
     const { signal } = this.abortController;
     try {
-      const roads = await loadRoads(getCellBox(getCell(position), CELL_MARGIN_FRACTION), signal);
+      const roads = await this.loadRoads(
+        getCellBox(getCell(position), CELL_MARGIN_FRACTION),
+        signal,
+      );
       this.storeCell(key, { status: 'loaded', network: new RoadNetwork(roads, position.lat) });
     } catch (error) {
       if (!isAxiosError(error)) {

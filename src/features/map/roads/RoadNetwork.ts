@@ -1,5 +1,5 @@
 import type CheapRuler from 'cheap-ruler';
-import type { NearbyRoad } from '../../../shared/api/generated';
+import type { FeatureBox, NearbyRoad } from '../../../shared/api/generated';
 import {
   createRuler,
   doBoxesOverlap,
@@ -14,6 +14,8 @@ export type Road = Pick<
   NearbyRoad,
   'polyline' | 'name' | 'roadNumber' | 'isOneWay' | 'speedLimitKph'
 >;
+
+export type RoadLoader = (box: FeatureBox, signal: AbortSignal) => Promise<Road[]>;
 
 /** The straight line between two consecutive points of a road, in one direction of travel. */
 export interface RoadSegment {

@@ -4,6 +4,7 @@ import type { PositionState } from '../../../store/positionStore';
 import { getCourseDeg } from '../position/fixRules';
 import { RoadCellCache } from './RoadCellCache';
 import { RoadMatcher } from './RoadMatcher';
+import type { RoadLoader } from './RoadNetwork';
 
 /** Points relative to the course whose cells are loaded early: ahead, and beyond either turn. */
 const PREFETCH_OFFSETS = [
@@ -17,13 +18,18 @@ export type RoadState = Pick<PositionState, 'road' | 'roadDataStatus'>;
 
 /** Names the road under the vehicle from cached geometry, with no request per fix. */
 export class RoadTracker {
-  private readonly cache = new RoadCellCache(() => this.retrackPendingFix());
+  private readonly cache: RoadCellCache;
   private readonly matcher = new RoadMatcher();
   /** The latest fix, if its cell was not loaded when it arrived. */
   private pendingFix: PositionFix | undefined;
 
   /** `onChange` reports a result that becomes known between two fixes. */
-  constructor(private readonly onChange: (state: RoadState) => void) {}
+  constructor(
+    loadRoads: RoadLoader,
+    private readonly onChange: (state: RoadState) => void,
+  ) {
+    this.cache = new RoadCellCache(loadRoads, () => this.retrackPendingFix());
+  }
 
   trackFix(fix: PositionFix): RoadState {
     const cell = this.cache.requestCell(fix);
