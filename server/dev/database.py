@@ -1,6 +1,10 @@
 """Creation and migration of development and test databases."""
 
+import secrets
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from tempfile import TemporaryDirectory
 
 import psycopg
 from alembic import command
@@ -8,6 +12,8 @@ from alembic.config import Config
 from psycopg import sql
 from psycopg.rows import TupleRow
 from sqlalchemy import make_url
+
+from clearway.settings import StorageSettings
 
 ALEMBIC_CONFIG_PATH = Path(__file__).resolve().parents[1] / "alembic.ini"
 CONNECT_TIMEOUT_S = 5
@@ -76,3 +82,17 @@ def create_alembic_config(database_url: str) -> Config:
 
 def migrate_database(database_url: str) -> None:
     command.upgrade(create_alembic_config(database_url), "head")
+
+
+@contextmanager
+def create_temporary_storage(purpose: str) -> Iterator[StorageSettings]:
+    """Yield the settings of a migrated database and a data directory, which are then removed."""
+    database_name = f"clearway_{purpose}_{secrets.token_hex(4)}"
+    database_url = replace_database_name(StorageSettings().database_url, database_name)
+    create_database(database_url)
+    try:
+        migrate_database(database_url)
+        with TemporaryDirectory() as directory:
+            yield StorageSettings(database_url=database_url, data_directory=Path(directory))
+    finally:
+        drop_database(database_url)

@@ -18,7 +18,7 @@ MAGIC = b"CWPK"
 # The magic, the format version and the extent of the header.
 PREAMBLE = struct.Struct("<4sIII")
 ALIGNMENT_BYTES = 4
-TABLE_NODE_SIZE_BYTES = 4096
+TABLE_NODE_SIZE_BYTES = 2048
 
 TableRow = tuple[int | str, object]
 

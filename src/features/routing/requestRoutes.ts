@@ -1,5 +1,8 @@
-import { computeRoutes, type RouteRequest, type RouteResponse } from '../../shared/api/generated';
+import { computeRoutes, type RouteRequest } from '../../shared/api/generated';
 import { getServices } from '../../shared/services/services';
+import { preferServer } from '../offline/lookups/preferServer';
+import { createRouteLookup } from '../offline/lookups/routes';
+import type { RouteComparison } from '../offline/router/service';
 import { getRouteFailureReason, RouteError } from './routeError';
 
 export interface RouteRequestOptions {
@@ -8,11 +11,16 @@ export interface RouteRequestOptions {
   signal?: AbortSignal;
 }
 
+export interface ComputedRoutes extends RouteComparison {
+  /** Null if the routes were computed on the phone. */
+  tripToken: string | null;
+}
+
 /** Returns the best routes with and without exemptions. Rejects with a `RouteError`. */
 export async function requestRoutes(
   request: RouteRequest,
   options: RouteRequestOptions = {},
-): Promise<RouteResponse> {
+): Promise<ComputedRoutes> {
   const { crashReporter } = getServices();
   crashReporter.addBreadcrumb('route.requested');
   try {
@@ -30,11 +38,16 @@ export async function requestRoutes(
 }
 
 /** The only function that decides where routes are computed. */
-async function computeRoutesFromBestSource(
+function computeRoutesFromBestSource(
   request: RouteRequest,
-  { tripToken, signal }: RouteRequestOptions,
-): Promise<RouteResponse> {
-  const headers = tripToken ? { 'X-Trip-Token': tripToken } : {};
-  const { data } = await computeRoutes({ body: request, headers, signal });
-  return data;
+  options: RouteRequestOptions,
+): Promise<ComputedRoutes> {
+  const headers = options.tripToken ? { 'X-Trip-Token': options.tripToken } : {};
+  const lookUpRoutes = createRouteLookup(request);
+  return preferServer<ComputedRoutes>({
+    server: async signal => (await computeRoutes({ body: request, headers, signal })).data,
+    device:
+      lookUpRoutes && (async signal => ({ ...(await lookUpRoutes(signal)), tripToken: null })),
+    signal: options.signal,
+  });
 }

@@ -9,6 +9,7 @@ import { createPositionPlace, createResultPlace } from '../../shared/utils/place
 import { useNetworkStore } from '../../store/networkStore';
 import { listRecentPlaces, listSavedPlaces, usePlacesStore } from '../../store/placesStore';
 import { usePositionStore } from '../../store/positionStore';
+import { searchPacks } from '../offline/lookups/places';
 import { parseSearchInput } from './parsing/searchInput';
 import { excludePlaces, filterPlaces } from './utils/placeLists';
 
@@ -31,10 +32,12 @@ export function getCrewPosition(): Position | null {
 }
 
 /** Searches everything that the phone holds. */
-export function searchOffline(query: string): Promise<UserPlace[]> {
+async function searchOffline(query: string, signal: AbortSignal): Promise<UserPlace[]> {
   const { places } = usePlacesStore.getState();
   const storedPlaces = [...listSavedPlaces(places), ...listRecentPlaces(places)];
-  return Promise.resolve(filterPlaces(storedPlaces, query));
+  const ownPlaces = filterPlaces(storedPlaces, query);
+  const results = await searchPacks(query, getCrewPosition(), signal);
+  return [...ownPlaces, ...excludePlaces(results.map(createResultPlace), ownPlaces)];
 }
 
 /** The server does not know the names that the user gave, so places with those come first. */
@@ -57,7 +60,7 @@ async function searchText(query: string, signal: AbortSignal): Promise<SearchOut
       }
     }
   }
-  return { places: await searchOffline(query), problem: 'offline' };
+  return { places: await searchOffline(query, signal), problem: 'offline' };
 }
 
 async function searchThreeWords(words: string, signal: AbortSignal): Promise<SearchOutcome> {
@@ -74,7 +77,7 @@ async function searchThreeWords(words: string, signal: AbortSignal): Promise<Sea
     return { places: [place], unconfirmedDistanceM: distanceM ?? undefined };
   } catch (error) {
     if (isConnectionError(error)) {
-      return { places: await searchOffline(words), problem: 'wordsOffline' };
+      return { places: await searchOffline(words, signal), problem: 'wordsOffline' };
     }
     if (getErrorCode(error) === 'three_words_not_found') {
       return { places: [], problem: 'wordsNotFound' };

@@ -1,6 +1,8 @@
 import { captureUnexpectedError, getErrorCode, isConnectionError } from '../../shared/api/errors';
 import { findNearestAddress, getThreeWords, type Position } from '../../shared/api/generated';
 import { getTrip } from '../../store/tripStore';
+import { createAddressLookup } from '../offline/lookups/places';
+import { preferServer } from '../offline/lookups/preferServer';
 
 /** Weak signal counts as offline, so these lookups wait less than other requests. */
 const LOOKUP_TIMEOUT_MS = 3_000;
@@ -37,16 +39,20 @@ export function lookUpClearwayWords(
 }
 
 /** The only function that decides where nearest addresses come from. */
-async function loadNearestAddress(
+function loadNearestAddress(
   position: Position,
   signal: AbortSignal,
 ): Promise<NearbyAddress | null> {
-  const { data } = await findNearestAddress(createRequestOptions(position, signal));
-  return data.place;
+  return preferServer({
+    server: async signal =>
+      (await findNearestAddress(createRequestOptions(position, signal))).data.place,
+    device: createAddressLookup(position),
+    signal,
+  });
 }
 
 /** The trip token keeps the lookups working if access is revoked during a trip. */
-function createRequestOptions({ lat, lon }: Position, signal: AbortSignal) {
+function createRequestOptions({ lat, lon }: Position, signal?: AbortSignal) {
   const tripToken = getTrip()?.tripToken;
   const headers = tripToken ? { 'X-Trip-Token': tripToken } : {};
   return { body: { lat, lon }, headers, signal, timeout: LOOKUP_TIMEOUT_MS };

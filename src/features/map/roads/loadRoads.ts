@@ -1,8 +1,13 @@
 import { listNearbyRoads, type FeatureBox } from '../../../shared/api/generated';
+import { preferServer } from '../../offline/lookups/preferServer';
+import { createRoadLookup } from '../../offline/lookups/roads';
 import type { Road } from './RoadNetwork';
 
 /** Returns every drivable road that crosses `box`. This is the road matcher's only source. */
-export async function loadRoads(box: FeatureBox, signal: AbortSignal): Promise<Road[]> {
-  const { data } = await listNearbyRoads({ body: box, signal });
-  return data.roads;
+export function loadRoads(box: FeatureBox, signal: AbortSignal): Promise<Road[]> {
+  return preferServer({
+    server: async signal => (await listNearbyRoads({ body: box, signal })).data.roads,
+    device: createRoadLookup(box),
+    signal,
+  });
 }

@@ -6,8 +6,8 @@ export const PACK_FORMAT_VERSION = 1;
 /** "CWPK", read as a little-endian integer. */
 const MAGIC = 0x4b505743;
 const PREAMBLE_FIELD_COUNT = 4;
-/** A node is about 4 kB of JSON. */
-const CACHED_NODE_COUNT = 128;
+/** A node is about 2 kB of JSON. */
+const CACHED_NODE_COUNT = 512;
 
 /** Random access to a pack's file. */
 export interface PackReader {

@@ -16,11 +16,15 @@ export function parseJson<Value>(bytes: IntegerArray): Value {
   return JSON.parse(text) as Value;
 }
 
-/** Returns a function that returns each array of the block in turn, as a view of `bytes`. */
-export function createArrayReader({ buffer, byteOffset }: Uint8Array): () => IntegerArray {
+/** Returns the block's arrays as views of `bytes`, which it holds in the order of `names`. */
+export function readArrays<Name extends string>(
+  { buffer, byteOffset }: Uint8Array,
+  names: readonly Name[],
+): Record<Name, IntegerArray> {
   const view = new DataView(buffer);
   let headerOffset = byteOffset;
-  return () => {
+
+  function readNextArray(): IntegerArray {
     const itemSize = view.getUint32(headerOffset, true);
     const length = view.getUint32(headerOffset + Uint32Array.BYTES_PER_ELEMENT, true);
     const offset = headerOffset + ARRAY_HEADER_SIZE_BYTES;
@@ -33,5 +37,8 @@ export function createArrayReader({ buffer, byteOffset }: Uint8Array): () => Int
       default:
         return new Int32Array(buffer, offset, length);
     }
-  };
+  }
+
+  const entries = names.map(name => [name, readNextArray()]);
+  return Object.fromEntries(entries) as Record<Name, IntegerArray>;
 }

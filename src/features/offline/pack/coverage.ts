@@ -38,7 +38,7 @@ export function listCoveringPacks<Pack extends PackCoverage>(
 }
 
 /** Edge indexes change with each import, so packs of two versions are never joined. */
-function listJoinedPacks<Pack extends PackCoverage>(firstPack: Pack, packs: Pack[]): Pack[] {
+export function listJoinedPacks<Pack extends PackCoverage>(firstPack: Pack, packs: Pack[]): Pack[] {
   const joinedPacks = new Set([firstPack]);
   for (const { bbox, dataVersion } of joinedPacks) {
     packs

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDistance, formatDuration } from '../../../i18n/units';
-import { isConnectionError } from '../../../shared/api/errors';
-import { findNearestHospitals, type HospitalResult } from '../../../shared/api/generated';
+import type { HospitalResult } from '../../../shared/api/generated';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Divider } from '../../../shared/components/Divider';
 import { ListRow } from '../../../shared/components/ListRow';
 import { ModalSheet } from '../../../shared/components/ModalSheet';
+import { Notice } from '../../../shared/components/Notice';
 import { Spinner } from '../../../shared/components/Spinner';
 import { StateMessage } from '../../../shared/components/StateMessage';
 import { spacing } from '../../../shared/constants/theme';
@@ -18,6 +18,8 @@ import { createResultPlace, getAddressDetail } from '../../../shared/utils/place
 import { usePositionStore } from '../../../store/positionStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { getActiveVehicle } from '../../../store/vehicleStore';
+import { getRouteFailureReason } from '../../routing/routeError';
+import { loadHospitals } from '../loadHospitals';
 import { getKindIcon } from '../utils/placeKinds';
 
 const PROBLEM_ICONS = {
@@ -82,16 +84,10 @@ function HospitalList({ onSelect }: HospitalListProps): ReactElement {
   const { t } = useTranslation();
   const fix = usePositionStore(state => state.fix);
   const body = fix && { origin: { lat: fix.lat, lon: fix.lon }, profile: getActiveVehicle() };
-  const {
-    data: hospitals,
-    error,
-    refetch,
-  } = useQuery({
+  const { data, error, refetch } = useQuery({
     // The position is not in the key, so that the order stays still while the crew chooses.
     queryKey: ['nearestHospitals'],
-    queryFn: body
-      ? async ({ signal }) => (await findNearestHospitals({ body, signal })).data.hospitals
-      : skipToken,
+    queryFn: body ? ({ signal }) => loadHospitals(body, signal) : skipToken,
     gcTime: 0,
   });
 
@@ -99,22 +95,29 @@ function HospitalList({ onSelect }: HospitalListProps): ReactElement {
     return <HospitalProblem problem="noPosition" />;
   }
   if (error) {
-    const problem = isConnectionError(error) ? 'offline' : 'failed';
+    const problem = getRouteFailureReason(error) === 'noConnection' ? 'offline' : 'failed';
     return <HospitalProblem problem={problem} onRetry={() => void refetch()} />;
   }
-  if (!hospitals) {
+  if (!data) {
     return (
       <View style={styles.loading}>
         <Spinner size="large" />
       </View>
     );
   }
-  if (hospitals.length === 0) {
+  if (data.hospitals.length === 0) {
     return <HospitalProblem problem="none" />;
   }
   return (
     <View>
-      {hospitals.map(hospital => (
+      {data.isOffline && (
+        <Notice
+          tone="caution"
+          icon="cloud-off-outline"
+          message={t('search.hospitals.offlineResults')}
+        />
+      )}
+      {data.hospitals.map(hospital => (
         <HospitalRow key={hospital.id} hospital={hospital} onSelect={onSelect} />
       ))}
       <AppText variant="caption" color="muted" style={styles.caveat}>
