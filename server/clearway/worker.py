@@ -1,10 +1,15 @@
 """The Celery application. Each domain's `tasks` module registers its own tasks and schedule."""
 
-from celery import Celery
+from datetime import timedelta
 
-from clearway.database import get_sqlalchemy_url
+from celery import Celery
+from sqlalchemy import text
+
+from clearway.database import get_sqlalchemy_url, open_session
 from clearway.model_registry import import_all_models
 from clearway.settings import StorageSettings
+
+MESSAGE_CLEANUP_INTERVAL = timedelta(hours=1)
 
 
 def get_broker_url(settings: StorageSettings) -> str:
@@ -24,3 +29,15 @@ celery_app.conf.update(
 celery_app.autodiscover_tasks(
     ["clearway.auth", "clearway.regions", "clearway.sharing", "clearway.traffic"]
 )
+
+
+@celery_app.task
+def delete_consumed_messages() -> None:
+    """The database transport only marks a consumed message, and polls the same table."""
+    settings = StorageSettings()
+    if settings.celery_broker_url is None:
+        with open_session(settings) as session:
+            session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
+
+celery_app.add_periodic_task(MESSAGE_CLEANUP_INTERVAL.total_seconds(), delete_consumed_messages.s())

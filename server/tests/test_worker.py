@@ -1,10 +1,27 @@
-from clearway.worker import celery_app
+from sqlalchemy import text
+
+from clearway.worker import celery_app, delete_consumed_messages, get_broker_url
 
 
-def test_schedule_includes_expiry_tasks():
+def test_schedule_includes_maintenance_tasks():
     celery_app.loader.import_default_modules()
 
     assert {entry["task"] for entry in celery_app.conf.beat_schedule.values()} >= {
         "clearway.auth.tasks.delete_expired_credentials",
+        "clearway.regions.tasks.delete_unreferenced_packs",
+        "clearway.regions.tasks.redispatch_unfinished_builds",
         "clearway.sharing.tasks.delete_expired_share_events",
     }
+
+
+def test_only_consumed_messages_are_deleted(settings, session):
+    with celery_app.connection_for_write(get_broker_url(settings)) as connection:
+        queue = connection.SimpleQueue("cleanup")
+        queue.put("consumed")
+        queue.put("waiting")
+        queue.get_nowait().ack()
+
+        delete_consumed_messages()
+
+        assert session.scalar(text("SELECT count(*) FROM kombu_message WHERE NOT visible")) == 0
+        assert queue.qsize() == 1

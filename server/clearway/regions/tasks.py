@@ -17,7 +17,7 @@ def build_region_pack(pack_id: str) -> None:
 
 def dispatch_pack_build(settings: StorageSettings, pack_id: UUID) -> None:
     with celery_app.connection_for_write(get_broker_url(settings)) as connection:
-        build_region_pack.apply_async((str(pack_id),), connection=connection)
+        build_region_pack.apply_async((str(pack_id),), producer=connection.Producer())
 
 
 @celery_app.task
