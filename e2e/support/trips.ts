@@ -31,14 +31,20 @@ export async function waitForRoute(page: Page): Promise<Route> {
   return zRouteResponse.parse(await response.json()).exempt;
 }
 
-/** Parks at the trip's start, searches for its destination and opens Destination Preview. */
-export async function previewSampleTrip(page: Page, tripId: string): Promise<Route> {
+/** Parks at the trip's start, searches for its destination and returns the first result. */
+export async function searchSampleTrip(page: Page, tripId: string): Promise<Locator> {
   const { start, searchText } = await getSampleTrip(tripId);
   await page.evaluate(position => window.simulator.setPosition(position), start);
   await getTab(page, 'Search').click();
   await page.getByRole('searchbox').fill(searchText);
+  return page.getByRole('button', { name: searchText }).first();
+}
+
+/** Opens the trip's Destination Preview, and resolves to the server's route. */
+export async function previewSampleTrip(page: Page, tripId: string): Promise<Route> {
+  const searchResult = await searchSampleTrip(page, tripId);
   const route = waitForRoute(page);
-  await page.getByRole('button', { name: searchText }).first().click();
+  await searchResult.click();
   return route;
 }
 

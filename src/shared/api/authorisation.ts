@@ -22,6 +22,12 @@ export function startAuthorisingRequests(token: string): Unsubscribe {
   };
 }
 
+/** Returns the headers that authorise a request made without the generated client. */
+export function getAuthorisationHeaders(): Record<string, string> {
+  const { auth } = client.getConfig();
+  return typeof auth === 'string' ? { Authorization: `Bearer ${auth}` } : {};
+}
+
 /** Calls `onError` for each failed API request, before the request's caller sees the error. */
 export function watchRequestErrors(onError: (error: unknown) => void): Unsubscribe {
   const interceptors = getServices().httpClient.interceptors.response;

@@ -19,9 +19,9 @@ import {
   type Rect,
 } from '../utils/selectionRect';
 
-const HANDLE_NAMES: HandleName[] = ['centre', 'topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
+const HANDLE_NAMES: HandleName[] = ['move', 'topLeft', 'topRight', 'bottomLeft', 'bottomRight'];
 const CORNER_DISC_SIZE = 28;
-const CENTRE_DISC_SIZE = 40;
+const MOVE_DISC_SIZE = 40;
 
 interface SelectionProps {
   rect: SharedValue<Rect>;
@@ -82,8 +82,8 @@ function Handle(props: SelectionProps & { name: HandleName }): ReactElement {
         aria-label={t(`offline.add.handles.${name}`)}
         style={[styles.handle, positionStyle]}
       >
-        <View style={[styles.disc, name === 'centre' ? styles.centreDisc : styles.cornerDisc]}>
-          {name === 'centre' && <Icon name="arrow-all" color="accent" />}
+        <View style={[styles.disc, name === 'move' ? styles.moveDisc : styles.cornerDisc]}>
+          {name === 'move' && <Icon name="arrow-all" color="accent" />}
         </View>
       </Animated.View>
     </GestureDetector>
@@ -140,8 +140,8 @@ const styles = StyleSheet.create({
     borderColor: colors.onAccent,
     backgroundColor: colors.accent,
   },
-  centreDisc: {
-    width: CENTRE_DISC_SIZE,
+  moveDisc: {
+    width: MOVE_DISC_SIZE,
     borderWidth: 1,
     borderColor: colors.accentBorder,
     backgroundColor: colors.hud,

@@ -1,6 +1,6 @@
 import { HttpStatusCode } from 'axios';
+import { getAuthorisationHeaders } from '../../../shared/api/authorisation';
 import type { PackManifest } from '../../../shared/api/generated';
-import { client } from '../../../shared/api/generated/client.gen';
 import { getServices } from '../../../shared/services/services';
 import { DownloadError } from './downloadError';
 
@@ -47,7 +47,7 @@ async function fetchChunk(
   const startOffset = chunkIndex * manifest.chunkSizeBytes;
   const url = `${config.apiUrl}/regions/${regionId}/pack/file`;
   const headers = {
-    Authorization: `Bearer ${String(client.getConfig().auth)}`,
+    ...getAuthorisationHeaders(),
     'If-Match': `"${manifest.sha256}"`,
     Range: `bytes=${startOffset}-${getChunkEndOffset(manifest, chunkIndex) - 1}`,
   };

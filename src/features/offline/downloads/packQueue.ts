@@ -41,6 +41,7 @@ function isPending({ download }: Region): boolean {
   return download.failure === null || TRANSIENT_FAILURES.includes(download.failure);
 }
 
+/** Finishes a swap that a kill interrupted, and replaces the packs that were found damaged. */
 function repairRegions(): void {
   installStagedPacks();
   getRegions()

@@ -7,7 +7,7 @@ import { usePositionStore } from '../../../store/positionStore';
 import { useLastAreaStore } from '../../map/position/lastAreaStore';
 import { getBoundsCentre, UK_BOUNDS } from '../../map/utils/bounds';
 import { getPositionAt, getRectBounds, type ScreenProjection } from '../utils/screenProjection';
-import { fitRect, getHandlePoint, type Point, type Rect } from '../utils/selectionRect';
+import { fitRect, getRectCentre, type Point, type Rect } from '../utils/selectionRect';
 
 export const SETTLE_DELAY_MS = 350;
 
@@ -63,7 +63,7 @@ export function useAreaSelection(frame: Rect): AreaSelection {
 
   function changeZoom(zoomDelta: number): void {
     const projection = projectionRef.current;
-    const point = getHandlePoint(rect.get(), 'centre');
+    const point = getRectCentre(rect.get());
     const zoom = clamp(projection.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
     setTargetProjection({ position: getPositionAt(projection, point), point, zoom });
   }
@@ -76,14 +76,14 @@ export function useAreaSelection(frame: Rect): AreaSelection {
 }
 
 function createInitialRect(frame: Rect): Rect {
-  const { x, y } = getHandlePoint(frame, 'centre');
+  const { x, y } = getRectCentre(frame);
   const shorterSide = Math.min(frame.right - frame.left, frame.bottom - frame.top);
   const halfSide = (shorterSide * INITIAL_FRAME_FRACTION) / 2;
   return { left: x - halfSide, top: y - halfSide, right: x + halfSide, bottom: y + halfSide };
 }
 
 function createInitialProjection(frame: Rect): ScreenProjection {
-  const point = getHandlePoint(frame, 'centre');
+  const point = getRectCentre(frame);
   const position = usePositionStore.getState().fix ?? useLastAreaStore.getState().centre;
   return position
     ? { position, point, zoom: TOWN_ZOOM }

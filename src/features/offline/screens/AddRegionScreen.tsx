@@ -12,23 +12,25 @@ import { AddRegionToolbar, TOOLBAR_HEIGHT } from '../components/AddRegionToolbar
 import { RegionOutlines } from '../components/RegionOutlines';
 import { DrawingSurface, SelectionBox } from '../components/SelectionBox';
 import { useAreaSelection } from '../hooks/useAreaSelection';
-import type { Rect } from '../utils/selectionRect';
+import { HANDLE_SIZE, type Rect } from '../utils/selectionRect';
 
 /** Positions the box until the panel has been measured. */
 const ESTIMATED_PANEL_HEIGHT = 260;
+/** With large text the panel scrolls, so that the box keeps its space. */
+const MAX_PANEL_HEIGHT_FRACTION = 0.5;
 /** Keeps the handles clear of the attribution and of the system's back gesture. */
 const FRAME_MARGIN = 44;
 
 export function AddRegionScreen(): ReactElement {
   const { isDocked, insets, panelFrame, getCoveredEdges } = useMapLayout();
+  const { height } = useWindowDimensions();
   const [panelHeight, handlePanelLayout] = useMeasuredHeight();
   const [isDrawing, setIsDrawing] = useState(false);
-  const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
-  const coveredEdges = {
-    ...getCoveredEdges({ top: 0, bottom: panelHeight || ESTIMATED_PANEL_HEIGHT }),
-    top: toolbarBottom - spacing.xl,
-  };
-  const frame = useFrame(addMargin(coveredEdges, FRAME_MARGIN));
+  const coveredEdges = getCoveredEdges({ top: 0, bottom: panelHeight || ESTIMATED_PANEL_HEIGHT });
+  const frame = useFrame({
+    ...addMargin(coveredEdges, FRAME_MARGIN),
+    top: insets.top + TOOLBAR_HEIGHT + HANDLE_SIZE / 2,
+  });
   const { rect, bbox, cameraTarget, handleRectChange, handleViewportChange, changeZoom } =
     useAreaSelection(frame);
 
@@ -59,7 +61,11 @@ export function AddRegionScreen(): ReactElement {
       >
         <View
           onLayout={handlePanelLayout}
-          style={[styles.panel, isDocked && styles.dockedPanel, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.panel,
+            isDocked ? styles.dockedPanel : { maxHeight: height * MAX_PANEL_HEIGHT_FRACTION },
+            { paddingBottom: insets.bottom },
+          ]}
         >
           <AddRegionForm bbox={bbox} />
         </View>

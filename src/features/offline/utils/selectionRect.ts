@@ -15,7 +15,7 @@ export interface Rect {
 }
 
 export const HANDLE_SIZE = sizes.drivingTouchTarget;
-/** Keeps the corner handles clear of the centre one. */
+/** Keeps the corner handles clear of the move handle. */
 export const MIN_SIDE_LENGTH = 2 * HANDLE_SIZE;
 
 const CORNER_EDGES = {
@@ -25,12 +25,18 @@ const CORNER_EDGES = {
   bottomRight: ['right', 'bottom'],
 } as const;
 
-export type HandleName = 'centre' | keyof typeof CORNER_EDGES;
+export type HandleName = 'move' | keyof typeof CORNER_EDGES;
 
+export function getRectCentre({ left, top, right, bottom }: Rect): Point {
+  'worklet';
+  return { x: (left + right) / 2, y: (top + bottom) / 2 };
+}
+
+/** The move handle is on the top edge, because the centre starts at the vehicle's position. */
 export function getHandlePoint(rect: Rect, handle: HandleName): Point {
   'worklet';
-  if (handle === 'centre') {
-    return { x: (rect.left + rect.right) / 2, y: (rect.top + rect.bottom) / 2 };
+  if (handle === 'move') {
+    return { x: getRectCentre(rect).x, y: rect.top };
   }
   const [xEdge, yEdge] = CORNER_EDGES[handle];
   return { x: rect[xEdge], y: rect[yEdge] };
@@ -51,7 +57,7 @@ export function dragRect(rect: Rect, handle: HandleName, translation: Point, fra
   'worklet';
   const { left, top, right, bottom } = rect;
   const { x, y } = translation;
-  if (handle === 'centre') {
+  if (handle === 'move') {
     return fitRect({ left: left + x, top: top + y, right: right + x, bottom: bottom + y }, frame);
   }
   const draggedEdges = {

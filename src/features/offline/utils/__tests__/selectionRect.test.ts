@@ -15,8 +15,8 @@ test('a corner stops short of the opposite one', () => {
   expect(rect.right - rect.left).toBe(MIN_SIDE_LENGTH);
 });
 
-test('the centre moves the box as far as the frame without resizing it', () => {
-  const rect = dragRect(RECT, 'centre', { x: 500, y: -500 }, FRAME);
+test('a move stops at the frame without resizing the box', () => {
+  const rect = dragRect(RECT, 'move', { x: 500, y: -500 }, FRAME);
 
   expect(rect).toEqual({ left: 200, top: 0, right: 400, bottom: 200 });
 });
