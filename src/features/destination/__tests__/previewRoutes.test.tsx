@@ -242,6 +242,14 @@ describe('with no route', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  test('a closure that leaves no route withdraws the routes on screen', async () => {
+    await openPreview();
+    app.server.setReply(ROUTES_ENDPOINT, createErrorReply(422, 'no_route'));
+    await runAndSettle(() => useTrafficStore.setState({ conditions: [] }));
+
+    expect(screen.getByText('No route for this vehicle')).toBeOnTheScreen();
+  });
+
   test('Retry requests the routes again', async () => {
     app.server.setNextReply(ROUTES_ENDPOINT, createErrorReply(503, 'database_unavailable'));
     await openPreview();

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { RouteRequest, RouteResponse } from '../../../shared/api/generated';
+import type { RouteRequest } from '../../../shared/api/generated';
 import { combineUnsubscribes } from '../../../shared/services/subscription';
 import type { Place } from '../../../shared/types/place';
 import { useNetworkStore, watchReconnection } from '../../../store/networkStore';
@@ -9,7 +9,7 @@ import { usePositionStore } from '../../../store/positionStore';
 import { useTrafficStore } from '../../../store/trafficStore';
 import { useTripStore } from '../../../store/tripStore';
 import { getActiveVehicle, useActiveVehicle } from '../../../store/vehicleStore';
-import { requestRoutes } from '../../routing/requestRoutes';
+import { requestRoutes, type ComputedRoutes } from '../../routing/requestRoutes';
 import { getRouteFailureReason, type RouteFailureReason } from '../../routing/routeError';
 import { createRouteRequest } from '../../routing/routeRequest';
 import { hasLeftOrigin, watchOriginChanges } from '../utils/routeOrigin';
@@ -17,7 +17,7 @@ import { hasLeftOrigin, watchOriginChanges } from '../utils/routeOrigin';
 /** After this long, Start takes the route on screen and leaves any reroute to guidance. */
 export const START_REFRESH_TIMEOUT_MS = 2_000;
 
-export interface RoutePlan extends RouteResponse {
+export interface RoutePlan extends ComputedRoutes {
   request: RouteRequest;
 }
 
@@ -74,14 +74,15 @@ export function useRoutePlan(destination: Place): RoutePlanState {
     return (await Promise.race([refetch(), timeout]))?.data ?? shownPlan;
   }
 
+  const reason = error && getRouteFailureReason(error);
   if (isRefused) {
     return { status: 'failed', problem: 'permissionRefused', retry: () => void refetch() };
   }
-  if (plan) {
+  // After `noRoute` the previous routes can lead through a road that has just been closed.
+  if (plan && reason !== 'noRoute') {
     return { status: 'ready', plan, getCurrentPlan: () => refreshIfOutdated(plan) };
   }
-  if (error) {
-    const reason = getRouteFailureReason(error);
+  if (reason) {
     const problem = reason === 'noConnection' && !isOnline ? 'offline' : reason;
     return { status: 'failed', problem, retry: () => void refetch() };
   }
