@@ -1,8 +1,7 @@
 import { t } from '../../../i18n';
-import type { RouteResponse } from '../../../shared/api/generated';
 import type { PositionFix } from '../../../shared/services/positioning';
 import { getTrip, updateTrip, useTripStore, type Trip } from '../../../store/tripStore';
-import { requestRoutes } from '../../routing/requestRoutes';
+import { requestRoutes, type ComputedRoutes } from '../../routing/requestRoutes';
 import { getRouteFailureReason } from '../../routing/routeError';
 import { createRouteRequest } from '../../routing/routeRequest';
 import type { Announcer } from './Announcer';
@@ -95,7 +94,7 @@ async function requestTripRoutes(
   trip: Trip,
   fix: PositionFix,
   signal: AbortSignal,
-): Promise<RouteResponse> {
+): Promise<ComputedRoutes> {
   const { patientMode, avoidTraffic } = useTripStore.getState();
   const request = createRouteRequest({
     fix,
