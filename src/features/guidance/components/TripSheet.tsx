@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
+import { SheetHandle } from '../../../shared/components/SheetHandle';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '../../../shared/constants/theme';
 import { useMapLayout } from '../../map/hooks/useMapLayout';
@@ -51,9 +52,9 @@ export function TripSheet({
                 aria-label={t('guidance.sheet.toggle')}
                 aria-expanded={isOpen}
                 {...pressHandlers}
-                style={[StyleSheet.absoluteFill, styles.toggle]}
+                style={StyleSheet.absoluteFill}
               >
-                <View style={styles.handle} />
+                <SheetHandle />
               </Touchable>
             )}
             {summary}
@@ -92,8 +93,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   header: { paddingTop: spacing.lg + spacing.xs, paddingBottom: spacing.md },
-  toggle: { alignItems: 'center', paddingTop: spacing.sm },
-  handle: { width: 44, height: 4, borderRadius: radii.pill, backgroundColor: colors.handle },
   details: { overflow: 'hidden' },
   sidePanel: {
     maxWidth: sizes.dockedPanelWidth,
