@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import { t } from '../i18n';
 import type { Position, UserPlace } from '../shared/api/generated';
 import { zUserPlace } from '../shared/api/generated/zod.gen';
 import { placeSchema, type Place } from '../shared/types/place';
 import { formatCoordinates } from '../shared/utils/geo';
 import { createPersistedStore } from './persistedStore';
+import { showToast } from './toastStore';
 
-export const MAX_RECENT_COUNT = 30;
+// The server's limits.
+export const MAX_SAVED_COUNT = 1000;
+const MAX_RECENT_COUNT = 30;
 
 /** The Saved and Recent lists. A place in neither is a removal that the server has yet to see. */
 export const usePlacesStore = createPersistedStore({
@@ -73,7 +77,12 @@ function updatePlace(
   });
 }
 
+/** Refuses, with a message, once `MAX_SAVED_COUNT` places are saved. */
 export function savePlace(place: Place): void {
+  if (listSavedPlaces(usePlacesStore.getState().places).length >= MAX_SAVED_COUNT) {
+    showToast(t('search.savedLimit', { maximum: MAX_SAVED_COUNT }), 'caution');
+    return;
+  }
   updatePlace(place, 'savedChangedAt', { savedAt: new Date().toISOString() });
 }
 

@@ -1,6 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { createPlace } from '../../../../dev/testing/createPlace';
-import type { RecordedRequest, Reply } from '../../../../dev/testing/InMemoryServer';
+import {
+  createErrorReply,
+  type RecordedRequest,
+  type Reply,
+} from '../../../../dev/testing/InMemoryServer';
 import { installTestServices, type TestServices } from '../../../../dev/testing/testServices';
 import type { UserPlace } from '../../../shared/api/generated';
 import { zPlaceSyncRequest } from '../../../shared/api/generated/zod.gen';
@@ -8,12 +12,14 @@ import { combineUnsubscribes, type Unsubscribe } from '../../../shared/services/
 import { startNetworkMonitoring } from '../../../store/networkStore';
 import { attachUserStores } from '../../../store/persistedStore';
 import {
+  MAX_SAVED_COUNT,
   recordRecentPlace,
   removeSavedPlace,
   renameSavedPlace,
   savePlace,
   usePlacesStore,
 } from '../../../store/placesStore';
+import { useToastStore } from '../../../store/toastStore';
 import { startPlaceSync } from '../placeSync';
 
 const ENDPOINT = 'POST /saved-places/sync';
@@ -110,4 +116,32 @@ test('a saved place keeps its label when its position is opened as coordinates',
   recordRecentPlace(createPlace({ label: '51.46444, -2.57043' }));
 
   expect(usePlacesStore.getState().places).toMatchObject([{ label: place.label }]);
+});
+
+describe('saving a place beyond the limit', () => {
+  beforeEach(() => {
+    const places = Array.from({ length: MAX_SAVED_COUNT }, (_, index) => ({
+      ...createPlace({ id: String(index) }),
+      savedAt: '2027-01-01T00:00:00Z',
+    }));
+    usePlacesStore.setState({ places });
+    savePlace(place);
+  });
+
+  test('is refused', () => {
+    expect(usePlacesStore.getState().places).toHaveLength(MAX_SAVED_COUNT);
+  });
+
+  test('states the limit', () => {
+    expect(useToastStore.getState().toast?.message).toContain('up to 1000 places');
+  });
+});
+
+test('tells the user when the server refuses more saved places', async () => {
+  services.server.setReply(ENDPOINT, createErrorReply(422, 'too_many_saved_places'));
+  savePlace(place);
+
+  services.network.setOnline(true);
+
+  await waitFor(() => expect(useToastStore.getState().toast?.message).toContain('too many'));
 });
