@@ -9,13 +9,17 @@ import { queryClient } from './shared/api/client';
 import { ErrorBoundary } from './shared/components/ErrorBoundary';
 import { ToastHost } from './shared/components/ToastHost';
 import { colors } from './shared/constants/theme';
-import type { Services } from './shared/services/services';
+import { captureError, type Services } from './shared/services/services';
+import { emitLaunchUrl } from './shared/utils/incomingUrls';
 
 export function App({ services }: { services: Services }): ReactElement {
   const [isRuntimeStarted, setIsRuntimeStarted] = useState(false);
 
   useEffect(() => {
-    void startRuntime(services).then(() => setIsRuntimeStarted(true));
+    startRuntime(services)
+      .then(() => setIsRuntimeStarted(true))
+      .then(emitLaunchUrl)
+      .catch(captureError);
   }, [services]);
 
   return (

@@ -5,6 +5,7 @@ import { startIncomingLinks } from './features/search/incomingLinks';
 import { configureApiClient, queryClient } from './shared/api/client';
 import { setServices, type Services } from './shared/services/services';
 import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscription';
+import { startTasks } from './shared/utils/tasks';
 import { startNetworkMonitoring } from './store/networkStore';
 import { attachDeviceStores } from './store/persistedStore';
 
@@ -15,7 +16,7 @@ let runtime: Promise<Unsubscribe> | undefined;
  * the screens while a trip continues in the foreground service.
  */
 export async function startRuntime(services: Services): Promise<void> {
-  runtime ??= startTasks(services);
+  runtime ??= initialiseRuntime(services);
   await runtime;
 }
 
@@ -26,16 +27,18 @@ export async function stopRuntime(): Promise<void> {
   queryClient.clear();
 }
 
-async function startTasks(services: Services): Promise<Unsubscribe> {
+async function initialiseRuntime(services: Services): Promise<Unsubscribe> {
   setServices(services);
   configureApiClient(services);
   const detachDeviceStores = await attachDeviceStores();
   return combineUnsubscribes([
-    startIncomingLinks(),
-    startNetworkMonitoring(),
-    startTokenRevocation(),
+    startTasks([
+      startNetworkMonitoring,
+      startTokenRevocation,
+      startIncomingLinks,
+      startSsoLinkHandling,
+    ]),
     await restoreSession(),
-    startSsoLinkHandling(),
     detachDeviceStores,
   ]);
 }

@@ -7,20 +7,23 @@ import { startTrafficSync } from './features/routing/trafficSync';
 import { startVehicleSync } from './features/vehicle/vehicleSync';
 import { startPlaceSync } from './features/search/placeSync';
 import { startShareEventSync } from './features/share/shareEventSync';
-import { combineUnsubscribes, type Unsubscribe } from './shared/services/subscription';
+import { startLiveUpdates } from './shared/api/liveUpdates';
+import type { Unsubscribe } from './shared/services/subscription';
+import { startTasks } from './shared/utils/tasks';
 import { deleteUserStores } from './store/persistedStore';
 
 /** Starts the work that runs while a user is signed in. That user's stores are already loaded. */
-export function startUserTasks(userId: string): Unsubscribe {
-  return combineUnsubscribes([
-    startEntitlementChecks(),
-    startVehicleSync(),
-    startPositionTracking(),
-    startTrafficSync(),
-    startGuidance(),
-    startPlaceSync(),
-    startShareEventSync(),
-    startOfflineRegions(userId),
+export function startUserTasks(userId: string, sessionToken: string): Unsubscribe {
+  return startTasks([
+    startEntitlementChecks,
+    startVehicleSync,
+    startPositionTracking,
+    startTrafficSync,
+    startGuidance,
+    startPlaceSync,
+    startShareEventSync,
+    () => startOfflineRegions(userId),
+    () => startLiveUpdates(sessionToken),
   ]);
 }
 

@@ -1,9 +1,10 @@
 import { ENTITLEMENTS } from '../../dev/testing/FakeAccountApi';
 import { createOneTurnRoute, startTestTrip } from '../../dev/testing/guidance';
 import { createErrorReply } from '../../dev/testing/InMemoryServer';
+import { createRouteResponse } from '../../dev/testing/routes';
 import { getScreenName, runAndSettle, TestApp } from '../../dev/testing/TestApp';
 import { MAX_CACHE_AGE_MS, useEntitlementStore } from '../store/entitlementStore';
-import { endTrip } from '../store/tripStore';
+import { endTrip, getTrip } from '../store/tripStore';
 
 const MINUTE_MS = 60_000;
 
@@ -83,4 +84,24 @@ test('a trip that ended with a sign-out is not restored by the next sign-in', as
   await app.signIn();
 
   expect(getScreenName()).toBe('Map');
+});
+
+describe('a trip that began offline, once the connection returns,', () => {
+  const offlineRoute = createOneTurnRoute({ computedOffline: true });
+  const response = createRouteResponse(createOneTurnRoute());
+
+  beforeEach(async () => {
+    app.server.setReply('POST /routes', { body: response });
+    await app.setOnline(false);
+    await runAndSettle(() => startTestTrip(offlineRoute, { tripToken: null }));
+    await app.setOnline(true);
+  });
+
+  test('obtains a trip token', () => {
+    expect(getTrip()?.tripToken).toBe(response.tripToken);
+  });
+
+  test('keeps its route', () => {
+    expect(getTrip()?.route).toBe(offlineRoute);
+  });
 });

@@ -7,7 +7,7 @@ import { AccountScreen } from '../features/account/screens/AccountScreen';
 import { MapScreen } from '../features/map/screens/MapScreen';
 import { OfflineScreen } from '../features/offline/screens/OfflineScreen';
 import { SearchScreen } from '../features/search/screens/SearchScreen';
-import { useIncomingLinks } from '../features/search/incomingLinks';
+import { useIncomingLinks } from '../features/search/hooks/useIncomingLinks';
 import { Icon, type IconName } from '../shared/components/Icon';
 import { colors, fonts, typography } from '../shared/constants/theme';
 import type { TabParamList } from './routes';

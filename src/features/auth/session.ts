@@ -9,7 +9,6 @@ import {
   type Entitlement,
   type SignInResponse,
 } from '../../shared/api/generated';
-import { startLiveUpdates } from '../../shared/api/liveUpdates';
 import { captureError, getServices } from '../../shared/services/services';
 import { combineUnsubscribes, type Unsubscribe } from '../../shared/services/subscription';
 import { storeEntitlement } from '../../store/entitlementStore';
@@ -44,10 +43,14 @@ export async function signIn(
 ): Promise<void> {
   const { data } = await requestSession(getDevice());
   await releaseCachedSession().catch(captureUnexpectedError);
-  await getServices().tokenStorage.setToken(data.token);
+  const isTokenStored = await storeToken(data.token);
   sessionToken = data.token;
   useSignInStore.setState({ isRevoked: false });
   await openSession(data.user, data.entitlement);
+  if (!isTokenStored) {
+    // The session lasts until the app ends. TokenStorage may still hold the previous user's token.
+    useSignInStore.setState({ cachedUser: null });
+  }
 }
 
 /** Loads the stores of `user` and starts their tasks. A new sign-in passes its `entitlement`. */
@@ -63,8 +66,7 @@ export async function openSession(user: Account, entitlement?: Entitlement): Pro
   }
   stopSessionTasks = combineUnsubscribes([
     watchRequestErrors(handleRequestError),
-    startUserTasks(user.id),
-    startLiveUpdates(sessionToken),
+    startUserTasks(user.id, sessionToken),
     useTripStore.subscribe(signOutIfRevoked),
     stopAuthorisingRequests,
     detachUserStores,
@@ -112,6 +114,16 @@ export async function deleteAccountAndData(userId: string): Promise<void> {
   } finally {
     isDeletingAccount = false;
     signOutIfRevoked();
+  }
+}
+
+async function storeToken(token: string): Promise<boolean> {
+  try {
+    await getServices().tokenStorage.setToken(token);
+    return true;
+  } catch (error) {
+    captureError(error);
+    return false;
   }
 }
 

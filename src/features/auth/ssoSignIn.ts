@@ -11,8 +11,9 @@ import {
   getOrganisationRefusal,
   type OrganisationRefusal,
 } from '../../shared/api/organisationRefusal';
-import { captureError, getServices } from '../../shared/services/services';
+import { getServices } from '../../shared/services/services';
 import type { Unsubscribe } from '../../shared/services/subscription';
+import { watchIncomingUrls } from '../../shared/utils/incomingUrls';
 import { createPersistedStore } from '../../store/persistedStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { releaseCachedSession, signIn } from './session';
@@ -63,10 +64,8 @@ export async function openSsoProvider(email: string): Promise<string> {
 }
 
 export function startSsoLinkHandling(): Unsubscribe {
-  const { links } = getServices();
   resetSsoProgress();
-  links.getInitialUrl().then(handleLink).catch(captureError);
-  return links.watchUrls(handleLink);
+  return watchIncomingUrls(handleLink);
 }
 
 /** Posts the code again, which a 403 leaves valid, and reopens the browser once it has expired. */
@@ -80,8 +79,8 @@ export async function retrySsoSignIn(ssoReturn: SsoReturn): Promise<void> {
   }
 }
 
-function handleLink(url: string | null): void {
-  const ssoReturn = url === null ? undefined : parseLink(url);
+function handleLink(url: string): void {
+  const ssoReturn = parseLink(url);
   if (!ssoReturn || useSessionStore.getState().user) {
     return;
   }

@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 import { create } from 'zustand';
 import { signOut as revokeSession } from '../../shared/api/generated';
 import { startSyncLoop } from '../../shared/api/syncLoop';
-import { getServices } from '../../shared/services/services';
+import { captureError, getServices } from '../../shared/services/services';
 import { combineUnsubscribes, type Unsubscribe } from '../../shared/services/subscription';
 
 const REVOKED_STATUSES: number[] = [HttpStatusCode.NoContent, HttpStatusCode.Unauthorized];
@@ -35,6 +35,11 @@ export async function revokeQueuedToken(signal?: AbortSignal): Promise<void> {
   if (revocationStore.getState().token === token) {
     revocationStore.setState({ token: null });
   }
+  // The seat is free, so a TokenStorage failure must not stop the next sign-in.
+  await removeStoredToken(token).catch(captureError);
+}
+
+async function removeStoredToken(token: string): Promise<void> {
   const { tokenStorage } = getServices();
   if ((await tokenStorage.getToken()) === token) {
     await tokenStorage.removeToken();

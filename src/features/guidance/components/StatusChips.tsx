@@ -17,6 +17,7 @@ import { isWaitingAtStart } from '../core/selectors';
 import { useGuidance } from '../hooks/useGuidance';
 import { useGuidanceStore } from '../runtime/guidanceStore';
 import { ManeuverHints } from './ManeuverHints';
+import { NewDestinationChip } from './NewDestinationChip';
 
 interface StatusChipsProps {
   route: Route;
@@ -37,6 +38,7 @@ export const StatusChips = memo(function StatusChips({
       <View onLayout={handleUrgentLayout} style={styles.chips}>
         {includesHints && <ManeuverHints variant="panel" />}
         <ExemptionChips />
+        <NewDestinationChip />
         <RerouteChip />
         <PositionChip />
         <DepartureChip />

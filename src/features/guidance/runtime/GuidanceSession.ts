@@ -1,10 +1,11 @@
+import { t } from '../../../i18n';
 import type { Route } from '../../../shared/api/generated';
 import type { PositionFix } from '../../../shared/services/positioning';
 import { getServices } from '../../../shared/services/services';
 import { combineUnsubscribes, type Unsubscribe } from '../../../shared/services/subscription';
 import { usePositionStore, watchFixes } from '../../../store/positionStore';
 import { useSettingsStore } from '../../../store/settingsStore';
-import { useTripStore, type Trip } from '../../../store/tripStore';
+import { endTrip, useTripStore, type Trip } from '../../../store/tripStore';
 import { advanceGuidance, createGuidanceState, estimateGuidance } from '../core/guidance';
 import type { GuidanceEffect, GuidanceState, GuidanceUpdate } from '../core/types';
 import { Announcer } from './Announcer';
@@ -14,6 +15,7 @@ import { getCurrentFix } from './currentFix';
 import { useGuidanceStore } from './guidanceStore';
 import { Rerouter } from './Rerouter';
 import { watchRerouteTriggers } from './rerouteTriggers';
+import { startTripTokenSync } from './tripTokenSync';
 
 const ESTIMATE_INTERVAL_MS = 1000;
 
@@ -39,6 +41,7 @@ export class GuidanceSession {
     this.applyUpdate({ state: this.state, effects: [] });
     this.stopDriving = combineUnsubscribes([
       startBackgroundOperation(),
+      startTripTokenSync(),
       stopSpeechWhenMuted(),
       this.startEstimating(),
       this.watchRoute(),
@@ -55,6 +58,15 @@ export class GuidanceSession {
     this.finishDriving();
     getServices().speech.stop();
     useGuidanceStore.setState({ guidance: null });
+  }
+
+  /** A crew that is still driving decides whether to take the new destination. */
+  handleNewDestination(): void {
+    if (this.state.hasArrived) {
+      endTrip();
+    } else {
+      this.announcer.playWarning(t('guidance.newDestination.speech'));
+    }
   }
 
   private finishDriving(): void {

@@ -1,4 +1,6 @@
-import type { Unsubscribe } from '../../../shared/services/subscription';
+import { captureError } from '../../../shared/services/services';
+import { combineUnsubscribes, type Unsubscribe } from '../../../shared/services/subscription';
+import { watchPendingLinks } from '../../../store/pendingLinkStore';
 import { endTrip, getTrip, useTripStore, type Trip } from '../../../store/tripStore';
 import { isTripResumable } from './checkpoint';
 import { GuidanceSession } from './GuidanceSession';
@@ -17,15 +19,22 @@ export function startGuidance(): Unsubscribe {
   if (savedTrip && !isTripResumable(savedTrip)) {
     endTrip();
   }
-  switchSession(getTrip());
-
-  const unsubscribe = useTripStore.subscribe(({ trip }, previous) => {
-    if (trip?.id !== previous.trip?.id) {
-      switchSession(trip);
-    }
-  });
-  return () => {
-    unsubscribe();
+  try {
+    switchSession(getTrip());
+  } catch (error) {
+    // A saved route that cannot be followed would otherwise fail again at each launch.
+    captureError(error);
     switchSession(null);
-  };
+    endTrip();
+  }
+
+  return combineUnsubscribes([
+    useTripStore.subscribe(({ trip }, previous) => {
+      if (trip?.id !== previous.trip?.id) {
+        switchSession(trip);
+      }
+    }),
+    watchPendingLinks(() => session?.handleNewDestination()),
+    () => switchSession(null),
+  ]);
 }

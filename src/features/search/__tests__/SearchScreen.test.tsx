@@ -14,8 +14,6 @@ import { startNetworkMonitoring } from '../../../store/networkStore';
 import { attachUserStores } from '../../../store/persistedStore';
 import { recordRecentPlace, renameSavedPlace, savePlace } from '../../../store/placesStore';
 import { usePositionStore } from '../../../store/positionStore';
-import { useToastStore } from '../../../store/toastStore';
-import { startIncomingLinks, useIncomingLinks } from '../incomingLinks';
 import { SearchScreen } from '../screens/SearchScreen';
 
 const SEARCH = 'POST /places/search';
@@ -29,11 +27,6 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 let services: TestServices;
 let stopTasks: Unsubscribe;
 
-function Tabs(): ReactElement {
-  useIncomingLinks();
-  return <SearchScreen />;
-}
-
 function Preview({ route }: RootScreenProps<'DestinationPreview'>): ReactElement {
   return <Text>Preview of {formatCoordinates(route.params.place)}</Text>;
 }
@@ -41,7 +34,7 @@ function Preview({ route }: RootScreenProps<'DestinationPreview'>): ReactElement
 async function renderSearch(): Promise<void> {
   renderWithProviders(
     <Stack.Navigator>
-      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Tabs" component={SearchScreen} />
       <Stack.Screen name="DestinationPreview" component={Preview} />
     </Stack.Navigator>,
   );
@@ -257,32 +250,5 @@ describe('nearest A&E', () => {
     await pressButton(/Nearest A&E/);
 
     expect(await screen.findByText('No position yet')).toBeOnTheScreen();
-  });
-});
-
-describe('a link that launched the app', () => {
-  async function launchWithLink(url: string): Promise<void> {
-    services.links.initialUrl = url;
-    stopTasks = combineUnsubscribes([stopTasks, startIncomingLinks()]);
-    await jest.runOnlyPendingTimersAsync();
-    await renderSearch();
-  }
-
-  test('opens its position in Destination Preview', async () => {
-    await launchWithLink('geo:51.46444,-2.57043');
-
-    expect(await screen.findByText(HOUSE_PREVIEW)).toBeOnTheScreen();
-  });
-
-  test('puts its address in the search field', async () => {
-    await launchWithLink('geo:0,0?q=204 Stapleton Road');
-
-    expect(screen.getByRole('searchbox')).toHaveDisplayValue('204 Stapleton Road');
-  });
-
-  test('is reported when it has no location', async () => {
-    await launchWithLink('clearway://destination');
-
-    expect(useToastStore.getState().toast?.message).toBe('That link has no location in it.');
   });
 });

@@ -1,14 +1,12 @@
 import { zPosition } from '../../../shared/api/generated/zod.gen';
 import type { Place } from '../../../shared/types/place';
 import { createPositionPlace } from '../../../shared/utils/places';
+import type { LinkTarget } from '../../../store/pendingLinkStore';
 
 const MAX_LABEL_LENGTH = 100;
 /** A label in brackets may contain spaces. */
 const LINK_PATTERN = /\b(?:geo:|clearway:\/\/)([^\s?]*)(?:\?((?:\([^)]*\)|\S)*))?/i;
 const POSITION_PATTERN = /^([-+]?[\d.]*\d) ?, ?([-+]?[\d.]*\d)(?: ?\((.*)\)|[,;.].*)?$/;
-
-/** A link holds either a position or text to search for. */
-export type LinkTarget = { place: Place } | { query: string };
 
 function decodeComponent(text: string): string {
   try {
