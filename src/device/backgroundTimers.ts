@@ -1,11 +1,14 @@
 import { AppRegistry, TurboModuleRegistry, type TurboModule } from 'react-native';
 
 interface HeadlessTaskModule extends TurboModule {
+  /** Also acquires a wake lock. */
   startTask(taskKey: string): void;
+  releaseWakeLock(): void;
 }
 
 const TASK_KEY = 'backgroundTimers';
 
+const headlessTaskModule = TurboModuleRegistry.get<HeadlessTaskModule>('HeadlessTask');
 let pendingTask = Promise.resolve();
 let finishTask: (() => void) | undefined;
 
@@ -20,9 +23,10 @@ export function startBackgroundTimers(): void {
   pendingTask = new Promise(resolve => {
     finishTask = resolve;
   });
-  TurboModuleRegistry.get<HeadlessTaskModule>('HeadlessTask')?.startTask(TASK_KEY);
+  headlessTaskModule?.startTask(TASK_KEY);
 }
 
 export function stopBackgroundTimers(): void {
   finishTask?.();
+  headlessTaskModule?.releaseWakeLock();
 }

@@ -5,6 +5,7 @@
   <uses-permission android:name="android.permission.ACCESS_BACKGROUND_LOCATION"/>
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE"/>
   <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION"/>
+  <uses-permission android:name="android.permission.WAKE_LOCK"/>
   <!-- expo-task-manager schedules persisted jobs, which throws without this permission. -->
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
 
