@@ -20,13 +20,18 @@ from clearway.routing.graph import TABLES_ADAPTER, Graph
 from clearway.routing.graph_format import MICRODEGREES_PER_DEGREE, GraphArrays
 
 MAX_SAMPLED_PAGE_COUNT = 16
-# Averages over real extracts. They include the place's share of every table.
-HOUSE_SIZE_BYTES = 60
-NAMED_PLACE_SIZE_BYTES = 480
+# Fitted to packs of Bristol, London and Rutland. Each includes its share of every table.
+HOUSE_SIZE_BYTES = 30
+HOUSE_GROUP_SIZE_BYTES = 430
+NAMED_PLACE_SIZE_BYTES = 440
 HEADER_SIZE_BYTES = 600
 
 COUNT_PLACES = text("""
-    SELECT count(*) FILTER (WHERE names = '{}'), count(*) FILTER (WHERE names <> '{}') FROM places
+    SELECT
+        count(*) FILTER (WHERE names = '{}') AS house_count,
+        count(DISTINCT hash_array(context)) FILTER (WHERE names = '{}') AS house_group_count,
+        count(*) FILTER (WHERE names <> '{}') AS named_place_count
+    FROM places
     WHERE map_version_id = :map_version_id
         AND position && ST_MakeEnvelope(:west, :south, :east, :north, 4326)
 """)
@@ -42,14 +47,15 @@ def estimate_pack_size_bytes(source: PackSource, box: Box) -> int:
     if not has_roads(source.graph.arrays, expand_box(box, REGION_MARGIN_M)):
         raise NoMapDataError("The map has no road in bbox")
     parameters = get_place_parameters(source.map_version.id, box)
-    house_count, named_place_count = source.session.execute(COUNT_PLACES, parameters).one()
+    counts = source.session.execute(COUNT_PLACES, parameters).one()
     return int(
         HEADER_SIZE_BYTES
         + len(encode_json(get_search_rules()))
         + len(TABLES_ADAPTER.dump_json(source.graph.tables))
         + estimate_pages_size_bytes(source.graph, list_pack_pages(source.graph.arrays, box))
-        + house_count * HOUSE_SIZE_BYTES
-        + named_place_count * NAMED_PLACE_SIZE_BYTES
+        + counts.house_count * HOUSE_SIZE_BYTES
+        + counts.house_group_count * HOUSE_GROUP_SIZE_BYTES
+        + counts.named_place_count * NAMED_PLACE_SIZE_BYTES
     )
 
 

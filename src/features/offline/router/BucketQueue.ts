@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
-/** A bucket spans 16 tenths of a second, which is less than most edges take. */
-const BUCKET_SHIFT = 4;
+/** A bucket spans 8 tenths of a second, which is less than most edges take. */
+const BUCKET_SHIFT = 3;
 
 /**
  * A priority queue of edges that orders them only by bucket. In an interpreter that is several

@@ -3,7 +3,7 @@ import { LANDMARK_COLUMN_COUNT, PAGE_MASK } from './graphFormat';
 import type { Terminal, Traversal } from './reachability';
 
 /** The server compares every column. An interpreter saves more by skipping the weaker ones. */
-const ACTIVE_COLUMN_COUNT = 6;
+const ACTIVE_COLUMN_COUNT = 10;
 
 /** Takes a page's landmarks and an edge's index in that page. */
 export type EstimateDuration = (landmarks: IntegerArray, index: number) => number;

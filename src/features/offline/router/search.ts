@@ -17,6 +17,7 @@ import {
 import type { Span } from './Graph';
 import type { SearchPage } from './graphFormat';
 import * as graphFormat from './graphFormat';
+import type { LabelPage } from './labels';
 import * as labelFormat from './labels';
 import { createEstimator, type EstimateDuration } from './landmarks';
 import type { Approach, Traversal } from './reachability';
@@ -135,47 +136,59 @@ export class LandmarkSearch {
     const { graph, costing } = this.traversal;
     const { ruleEffects } = costing;
     const index = edge & PAGE_MASK;
+    const labels = this.labels.getPage(edge >> PAGE_SHIFT);
     const endTurn = page.turnBounds[index + 1]!;
 
     for (let turn = page.turnBounds[index]!; turn < endTurn; turn++) {
       const target = page.turnTargets[turn]!;
       const isOnSamePage = target >> PAGE_SHIFT === edge >> PAGE_SHIFT;
+      const targetLabels = isOnSamePage ? labels : this.labels.getPage(target >> PAGE_SHIFT);
+      const targetIndex = target & PAGE_MASK;
+      const knownCost = targetLabels.costs[targetIndex]!;
+      if (knownCost <= costAtEnd) {
+        continue;
+      }
       const targetPage = isOnSamePage ? page : graph.searchPages.getValue(target >> PAGE_SHIFT);
       if (!targetPage) {
         this.hasLeftPacks = true;
         continue;
       }
-      const targetRule = targetPage.rules[target & PAGE_MASK]!;
-      const effects = ruleEffects[page.turnRules[turn]!]! | ruleEffects[targetRule]!;
+      const turnEffects = ruleEffects[page.turnRules[turn]!]!;
+      const targetEffects = ruleEffects[targetPage.rules[targetIndex]!]!;
+      const effects = turnEffects | targetEffects;
       if (effects & costing.forbiddenEffects) {
         continue;
       }
       let cost = costAtEnd + page.turnDurationsDs[turn]!;
       cost += page.turnHumpCounts[turn]! * costing.humpPenaltyDs;
       if (effects) {
-        const paysPenalty = entersAccessOnlyArea(ruleEffects[page.rules[index]!]!, effects);
+        const edgeEffects = ruleEffects[page.rules[index]!]!;
+        const paysPenalty = entersAccessOnlyArea(edgeEffects, turnEffects, targetEffects);
         cost += getTurnDelayDs(effects) + (paysPenalty ? ACCESS_PENALTY_DS : 0);
       }
-      this.updateLabel(target, targetPage, cost, predecessor);
+      if (cost < knownCost) {
+        targetLabels.predecessors[targetIndex] = predecessor;
+        this.openEdge(target, targetPage, targetLabels, cost);
+      } else if (cost === knownCost && predecessor < targetLabels.predecessors[targetIndex]!) {
+        targetLabels.predecessors[targetIndex] = predecessor;
+      }
     }
   }
 
-  private updateLabel(edge: number, page: SearchPage, cost: number, predecessor: number): void {
-    const labels = this.labels.getPage(edge >> PAGE_SHIFT);
+  private openEdge(edge: number, page: SearchPage, labels: LabelPage, cost: number): void {
     const index = edge & PAGE_MASK;
-    const knownCost = labels.costs[index]!;
-    if (cost < knownCost) {
-      if (knownCost === UNREACHED_COST) {
-        const { layerByEdge, outerLayer } = this.approach;
-        const penaltyDs = outerLayer && (layerByEdge.get(edge) ?? outerLayer) * ACCESS_PENALTY_DS;
-        labels.estimates[index] = this.estimateDuration(page.landmarks, index) + penaltyDs;
-      }
-      labels.costs[index] = cost;
-      labels.predecessors[index] = predecessor;
-      labels.isOpen[index] = 1;
-      this.queue.pushEdge(edge, cost + labels.estimates[index]!);
-    } else if (cost === knownCost && predecessor < labels.predecessors[index]!) {
-      labels.predecessors[index] = predecessor;
+    const isNew = labels.costs[index] === UNREACHED_COST;
+    labels.costs[index] = cost;
+    const isDeadEnd = page.turnBounds[index] === page.turnBounds[index + 1];
+    if (isDeadEnd && !this.endEdges.has(edge)) {
+      return;
     }
+    if (isNew) {
+      const { layerByEdge, outerLayer } = this.approach;
+      const penaltyDs = outerLayer && (layerByEdge.get(edge) ?? outerLayer) * ACCESS_PENALTY_DS;
+      labels.estimates[index] = this.estimateDuration(page.landmarks, index) + penaltyDs;
+    }
+    labels.isOpen[index] = 1;
+    this.queue.pushEdge(edge, cost + labels.estimates[index]!);
   }
 }
