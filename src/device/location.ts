@@ -16,6 +16,7 @@ const FIX_INTERVAL_MS = 1000;
 const MIN_FIX_SPACING_MS = 500;
 /** A fix that is older than the last by more than this follows a change of the clock. */
 const MAX_DELIVERY_DELAY_MS = 30_000;
+export const WATCHER_RESTART_DELAY_MS = 5000;
 
 const WATCH_OPTIONS: GeolocationOptions = {
   enableHighAccuracy: true,
@@ -50,6 +51,7 @@ function toPositionFix({ coords, timestamp }: Location.LocationObject): Position
 export class DeviceLocation implements LocationService {
   private readonly listeners = new Set<(fix: PositionFix) => void>();
   private watchId = 0;
+  private restartTimer: ReturnType<typeof setTimeout> | undefined;
   private lastFixAt = 0;
   private isTripTaskRequested = false;
 
@@ -76,17 +78,12 @@ export class DeviceLocation implements LocationService {
   watchPosition(onFix: (fix: PositionFix) => void): Unsubscribe {
     // The library supports one watcher: a second one's id can collide with the first.
     if (this.listeners.size === 0) {
-      // An error means that there is no fix at the moment, which the app detects from their absence.
-      this.watchId = Geolocation.watchPosition(
-        location => this.emitFix(location),
-        () => undefined,
-        WATCH_OPTIONS,
-      );
+      this.startWatcher();
     }
     this.listeners.add(onFix);
     return () => {
       if (this.listeners.delete(onFix) && this.listeners.size === 0) {
-        Geolocation.clearWatch(this.watchId);
+        this.stopWatcher();
       }
     };
   }
@@ -118,6 +115,31 @@ export class DeviceLocation implements LocationService {
     if (isTaskRunning && !this.isTripTaskRequested) {
       await Location.stopLocationUpdatesAsync(TRIP_TASK_NAME);
     }
+  }
+
+  private startWatcher(): void {
+    this.watchId = Geolocation.watchPosition(
+      location => {
+        clearTimeout(this.restartTimer);
+        this.emitFix(location);
+      },
+      () => this.scheduleWatcherRestart(),
+      WATCH_OPTIONS,
+    );
+  }
+
+  private stopWatcher(): void {
+    clearTimeout(this.restartTimer);
+    Geolocation.clearWatch(this.watchId);
+  }
+
+  /** An Android watcher that starts while location is switched off reports one error and ends. */
+  private scheduleWatcherRestart(): void {
+    clearTimeout(this.restartTimer);
+    this.restartTimer = setTimeout(() => {
+      this.stopWatcher();
+      this.startWatcher();
+    }, WATCHER_RESTART_DELAY_MS);
   }
 
   private emitFix(location: Location.LocationObject): void {

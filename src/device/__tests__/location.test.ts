@@ -2,7 +2,7 @@ import Geolocation from '@react-native-community/geolocation';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import type { PositionFix } from '../../shared/services/positioning';
-import { DeviceLocation } from '../location';
+import { DeviceLocation, WATCHER_RESTART_DELAY_MS } from '../location';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
@@ -122,4 +122,33 @@ test('keeps the task when a trip starts while the previous one is stopping', asy
   ]);
 
   expect(Location.stopLocationUpdatesAsync).not.toHaveBeenCalled();
+});
+
+describe('after a watcher error', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.mocked(Geolocation.watchPosition).mock.lastCall?.[1]?.({
+      code: 2,
+      message: 'Location not available',
+      PERMISSION_DENIED: 1,
+      POSITION_UNAVAILABLE: 2,
+      TIMEOUT: 3,
+    });
+  });
+
+  test('restarts the watcher', () => {
+    jest.advanceTimersByTime(WATCHER_RESTART_DELAY_MS);
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  test.each([
+    ['a fix arrives', () => emitFromWatcher(createLocation())],
+    ['the last listener leaves', () => unsubscribe()],
+  ])('does not restart it if %s', (_description, causeEvent) => {
+    causeEvent();
+    jest.advanceTimersByTime(WATCHER_RESTART_DELAY_MS);
+
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+  });
 });
