@@ -55,7 +55,8 @@ export function isCardOutdated(card: LocationCard, location: CrewLocation): bool
   }
   const hasChanged =
     getDistanceM(card.fix, location.fix) > MAX_CARD_OFFSET_M ||
-    card.road?.name !== location.road?.name;
+    card.road?.name !== location.road?.name ||
+    card.caution !== location.caution;
   const isIncomplete = card.nearestAddress.status === 'offline' || card.words.status === 'offline';
   const ageMs = location.fix.at - card.fix.at;
   return ageMs >= (hasChanged || isIncomplete ? MIN_CARD_AGE_MS : MAX_CARD_AGE_MS);

@@ -104,6 +104,15 @@ describe('the card', () => {
     expect(screen.getByText('No GPS signal, last known position')).toBeOnTheScreen();
   });
 
+  test('removes the warning when the signal returns to a parked vehicle', async () => {
+    await openSheet();
+    await updatePosition({ isStale: true });
+
+    await updatePosition({ isStale: false, fix: { ...FIX, at: FIX.at + MIN_CARD_AGE_MS } });
+
+    expect(screen.queryByText('No GPS signal, last known position')).toBeNull();
+  });
+
   test('uses the trip token once the session is revoked', async () => {
     startTestTrip(createOneTurnRoute());
     services.server.setHandler(WORDS_ENDPOINT, ({ headers }) =>
