@@ -13,6 +13,8 @@ const CREDITS = [
   { name: 'openStreetMap', icon: 'map-outline', url: 'https://www.openstreetmap.org/copyright' },
   { name: 'mapbox', icon: 'layers-outline', url: 'https://www.mapbox.com/about/maps' },
   { name: 'scowl', icon: 'alphabetical-variant', url: 'http://wordlist.aspell.net' },
+  { name: 'eff', icon: 'format-list-text', url: 'https://www.eff.org/dice' },
+  { name: 'naturalEarth', icon: 'earth', url: 'https://www.naturalearthdata.com' },
   { name: 'barlow', icon: 'format-font', url: 'https://github.com/jpt/barlow' },
   { name: 'icons', icon: 'shape-outline', url: 'https://pictogrammers.com/docs/general/license/' },
 ] as const;
