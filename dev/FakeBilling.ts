@@ -1,6 +1,6 @@
 import type { Billing, BillingStatus, PurchaseOutcome } from '../src/shared/services/billing';
 
-export type FakeBillingOutcome = 'succeed' | 'fail' | 'cancel';
+type FakeBillingOutcome = 'succeed' | 'fail' | 'cancel';
 
 /** A store in memory. Only the development server accepts its receipts. */
 export class FakeBilling implements Billing {

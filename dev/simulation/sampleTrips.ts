@@ -18,7 +18,7 @@ const sampleTripSchema = z.object({
 const sampleTripsSchema = z.object({ defaultStart: startSchema, trips: z.array(sampleTripSchema) });
 
 export type SampleTrip = z.infer<typeof sampleTripSchema>;
-export type SampleTrips = z.infer<typeof sampleTripsSchema>;
+type SampleTrips = z.infer<typeof sampleTripsSchema>;
 
 /** Reads a route of the development server, which the OpenAPI file does not describe. */
 export async function fetchSampleTrips(apiUrl: string): Promise<SampleTrips> {

@@ -10,7 +10,7 @@ import {
 } from './InMemoryServer';
 import { computeSha256Hex } from './testServices';
 
-export const CHUNK_SIZE_BYTES = 100;
+const CHUNK_SIZE_BYTES = 100;
 export const CHUNK_OFFSETS = [0, 100, 200, 300];
 export const CHUNK_DURATION_MS = 1_000;
 export const REGION_SIZE = { packBytes: CHUNK_OFFSETS.length * CHUNK_SIZE_BYTES, tileBytes: 40e6 };

@@ -1,6 +1,6 @@
 import type { TilePackRequest, TilePackService } from '../../src/shared/services/tilePacks';
 
-export const TILE_PACK_BYTES = 25e6;
+const TILE_PACK_BYTES = 25e6;
 
 /** Completes each pack at once, or fails it with `error`. */
 export class FakeTilePacks implements TilePackService {

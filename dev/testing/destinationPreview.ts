@@ -9,12 +9,12 @@ import { createRoute, createRouteResponse } from './routes';
 import { advanceTime, runAndSettle, TestApp } from './TestApp';
 
 export const PARKED_FIX = createFix([0, 0], { speedMps: 0 });
-export const EXEMPT_ROUTE = createRoute({
+const EXEMPT_ROUTE = createRoute({
   id: 'exempt',
   durationS: 137,
   exemptionsUsed: [{ pathIndex: 0, kind: 'busGate' }],
 });
-export const NON_EXEMPT_ROUTE = createRoute({ id: 'non-exempt', durationS: 201 });
+const NON_EXEMPT_ROUTE = createRoute({ id: 'non-exempt', durationS: 201 });
 export const STREET_PHOTO: StreetImage = {
   id: 'photo-1',
   url: 'https://api.clearway.test/photo-1.jpg',

@@ -10,7 +10,7 @@ const buildSettingsSchema = z.object({
   SENTRY_DSN: z.string().default(''),
 });
 
-export type BuildSettings = z.infer<typeof buildSettingsSchema>;
+type BuildSettings = z.infer<typeof buildSettingsSchema>;
 
 /** Returns the values that the native build took from .env. */
 export function readBuildSettings(): BuildSettings {

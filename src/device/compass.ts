@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { orientation, setUpdateIntervalForType, type OrientationData } from 'react-native-sensors';
 import type { CompassService } from '../shared/services/positioning';
 import { normaliseHeadingDeg } from '../shared/utils/geo';
+import { toDegrees } from '../shared/utils/math';
 
 const UPDATE_INTERVAL_MS = 250;
 /** The cosine of the 35° tilt below which a phone counts as lying flat. */
@@ -18,7 +19,7 @@ function getHeadingDeg({ qx: x, qy: y, qz: z, qw: w }: OrientationData): number 
     : Math.atan2(-(x * z + w * y), w * x - y * z);
   // The angle is measured from the world's y axis, which is north on Android and west on iOS.
   const yAxisHeadingDeg = Platform.OS === 'ios' ? 270 : 0;
-  return normaliseHeadingDeg((angleRad * 180) / Math.PI + yAxisHeadingDeg);
+  return normaliseHeadingDeg(toDegrees(angleRad) + yAxisHeadingDeg);
 }
 
 export const deviceCompass: CompassService = {

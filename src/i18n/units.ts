@@ -26,12 +26,12 @@ const UNIT_SYSTEMS = {
   },
 } as const;
 
-export interface RoundedDistance {
+interface RoundedDistance {
   value: number;
   unit: 'm' | 'km' | 'yd' | 'mi';
 }
 
-export interface RoundedSpeed {
+interface RoundedSpeed {
   value: number;
   unit: 'mph' | 'kph';
 }

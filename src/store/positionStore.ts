@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { NearbyRoad } from '../shared/api/generated';
+import type { NearbyRoad, Position } from '../shared/api/generated';
 import type { PermissionStatus, PositionFix } from '../shared/services/positioning';
 import type { Unsubscribe } from '../shared/services/subscription';
 
@@ -27,6 +27,11 @@ export const usePositionStore = create<PositionState>(() => ({
   road: null,
   roadDataStatus: 'loading',
 }));
+
+export function getCrewPosition(): Position | null {
+  const { fix } = usePositionStore.getState();
+  return fix && { lat: fix.lat, lon: fix.lon };
+}
 
 /** Calls `onFix` with each plausible fix from now on, after the store has been updated for it. */
 export function watchFixes(onFix: (fix: PositionFix) => void): Unsubscribe {

@@ -25,9 +25,9 @@ const attemptSchema = z.object({ email: z.string(), state: z.string(), codeVerif
 type SsoAttempt = z.infer<typeof attemptSchema>;
 
 /** An attempt that has returned from the browser, with either a code or an error. */
-export type SsoReturn = SsoAttempt & { code: string | null; errorCode: string | null };
+type SsoReturn = SsoAttempt & { code: string | null; errorCode: string | null };
 
-export type SsoProgress =
+type SsoProgress =
   | { status: 'idle' | 'exchanging' }
   | { status: 'refused'; refusal: OrganisationRefusal; ssoReturn: SsoReturn }
   | { status: 'failed'; failure: SignInFailure; ssoReturn: SsoReturn };

@@ -1,3 +1,4 @@
+import { getTripTokenHeaders } from '../../shared/api/authorisation';
 import { computeRoutes, type RouteRequest } from '../../shared/api/generated';
 import { getServices } from '../../shared/services/services';
 import { preferServer } from '../offline/lookups/preferServer';
@@ -5,7 +6,7 @@ import { createRouteLookup } from '../offline/lookups/routes';
 import type { RouteComparison } from '../offline/router/service';
 import { getRouteFailureReason, RouteError } from './routeError';
 
-export interface RouteRequestOptions {
+interface RouteRequestOptions {
   /** Authorises a reroute of the running trip after the session or entitlement has ended. */
   tripToken?: string | null;
   signal?: AbortSignal;
@@ -42,7 +43,7 @@ function computeRoutesFromBestSource(
   request: RouteRequest,
   options: RouteRequestOptions,
 ): Promise<ComputedRoutes> {
-  const headers = options.tripToken ? { 'X-Trip-Token': options.tripToken } : {};
+  const headers = getTripTokenHeaders(options.tripToken);
   const lookUpRoutes = createRouteLookup(request);
   return preferServer<ComputedRoutes>({
     server: async signal => (await computeRoutes({ body: request, headers, signal })).data,

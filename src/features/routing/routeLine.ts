@@ -1,6 +1,7 @@
 import { decode } from '@mapbox/polyline';
 import type { Position, Route } from '../../shared/api/generated';
 import { createRuler, normaliseHeadingDeg, toLonLat, type LonLat } from '../../shared/utils/geo';
+import { clamp } from '../../shared/utils/math';
 import { findIntervalIndex, getItemAt } from './sortedArrays';
 
 export interface Pose extends Position {
@@ -116,7 +117,7 @@ export function projectOntoSegments(
 
 /** Returns where `value` lies between `start` and `end`, clamped to the range 0 to 1. */
 export function getFraction(value: number, start: number, end: number): number {
-  return end > start ? Math.min(1, Math.max(0, (value - start) / (end - start))) : 1;
+  return end > start ? clamp((value - start) / (end - start), 0, 1) : 1;
 }
 
 function findSegmentIndex(line: RouteLine, distanceM: number): number {

@@ -2,11 +2,11 @@ import { getTrafficConditions, type LiveUpdate } from '../../shared/api/generate
 import { watchLiveEvents } from '../../shared/api/liveUpdates';
 import { startSyncLoop } from '../../shared/api/syncLoop';
 import { combineUnsubscribes, type Unsubscribe } from '../../shared/services/subscription';
-import { usePositionStore, watchFixes } from '../../store/positionStore';
+import { getCrewPosition, watchFixes } from '../../store/positionStore';
 import { useTrafficStore } from '../../store/trafficStore';
 
 /** Follows the crew through the imported speeds, and covers for a live update that was lost. */
-export const TRAFFIC_REFRESH_INTERVAL_MS = 2 * 60 * 1000;
+const TRAFFIC_REFRESH_INTERVAL_MS = 2 * 60 * 1000;
 
 const REFETCH_EVENT_TYPES = new Set<LiveUpdate['type']>([
   'subscribed',
@@ -36,8 +36,7 @@ export function startTrafficSync(): Unsubscribe {
 }
 
 async function fetchConditions(signal: AbortSignal): Promise<void> {
-  const { fix } = usePositionStore.getState();
-  const crewPosition = fix && { lat: fix.lat, lon: fix.lon };
+  const crewPosition = getCrewPosition();
   const { data } = await getTrafficConditions({ body: { crewPosition }, signal });
   useTrafficStore.setState(data);
 }

@@ -1,14 +1,9 @@
 import { getErrorCode, isConnectionError } from '../../shared/api/errors';
-import {
-  lookUpThreeWords,
-  searchPlaces,
-  type Position,
-  type UserPlace,
-} from '../../shared/api/generated';
+import { lookUpThreeWords, searchPlaces, type UserPlace } from '../../shared/api/generated';
 import { createPositionPlace, createResultPlace } from '../../shared/utils/places';
 import { useNetworkStore } from '../../store/networkStore';
 import { listRecentPlaces, listSavedPlaces, usePlacesStore } from '../../store/placesStore';
-import { usePositionStore } from '../../store/positionStore';
+import { getCrewPosition } from '../../store/positionStore';
 import { searchPacks } from '../offline/lookups/places';
 import { parseSearchInput } from './parsing/searchInput';
 import { excludePlaces, filterPlaces } from './utils/placeLists';
@@ -24,11 +19,6 @@ export interface SearchOutcome {
   problem?: SearchProblem;
   /** Set when a three-word address is far enough away to have been misheard. */
   unconfirmedDistanceM?: number;
-}
-
-export function getCrewPosition(): Position | null {
-  const { fix } = usePositionStore.getState();
-  return fix && { lat: fix.lat, lon: fix.lon };
 }
 
 /** Searches everything that the phone holds. */

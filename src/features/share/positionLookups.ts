@@ -1,3 +1,4 @@
+import { getTripTokenHeaders } from '../../shared/api/authorisation';
 import { captureUnexpectedError, getErrorCode, isConnectionError } from '../../shared/api/errors';
 import { findNearestAddress, getThreeWords, type Position } from '../../shared/api/generated';
 import { getTrip } from '../../store/tripStore';
@@ -51,10 +52,8 @@ function loadNearestAddress(
   });
 }
 
-/** The trip token keeps the lookups working if access is revoked during a trip. */
 function createRequestOptions({ lat, lon }: Position, signal?: AbortSignal) {
-  const tripToken = getTrip()?.tripToken;
-  const headers = tripToken ? { 'X-Trip-Token': tripToken } : {};
+  const headers = getTripTokenHeaders(getTrip()?.tripToken);
   return { body: { lat, lon }, headers, signal, timeout: LOOKUP_TIMEOUT_MS };
 }
 

@@ -28,6 +28,11 @@ export function getAuthorisationHeaders(): Record<string, string> {
   return typeof auth === 'string' ? { Authorization: `Bearer ${auth}` } : {};
 }
 
+/** A trip token authorises the running trip's requests after the session has been refused. */
+export function getTripTokenHeaders(tripToken?: string | null): { 'X-Trip-Token'?: string } {
+  return tripToken ? { 'X-Trip-Token': tripToken } : {};
+}
+
 /** Calls `onError` for each failed API request, before the request's caller sees the error. */
 export function watchRequestErrors(onError: (error: unknown) => void): Unsubscribe {
   const interceptors = getServices().httpClient.interceptors.response;

@@ -4,11 +4,16 @@ import type { ExemptionUse, Route } from '../../../shared/api/generated';
 import { zExemptionKind } from '../../../shared/api/generated/zod.gen';
 import type { IconName } from '../../../shared/components/Icon';
 import type { ColorName } from '../../../shared/constants/theme';
+import { getDistanceM, toPosition } from '../../../shared/utils/geo';
 import type { Units } from '../../../store/settingsStore';
+import { decodePolyline } from '../../routing/routeLine';
+import { getItemAt } from '../../routing/sortedArrays';
 import { EXEMPTIONS_ICON } from '../../vehicle/icons';
 import type { RoutePlan } from '../hooks/useRoutePlan';
 
-export interface RouteNote {
+const MIN_NOTED_START_GAP_M = 50;
+
+interface RouteNote {
   text: string;
   icon: IconName;
   color: ColorName;
@@ -24,6 +29,11 @@ export function listRouteNotes(plan: RoutePlan, route: Route, units: Units): Rou
         : { text: t('destination.notes.noHumps'), icon: 'bed', color: 'secondary' },
     );
   }
+  const startGapM = getStartGapM(route);
+  if (startGapM >= MIN_NOTED_START_GAP_M) {
+    const text = t('destination.notes.startGap', { distance: formatDistance(startGapM, units) });
+    notes.push({ text, icon: 'alert-outline', color: 'exemption' });
+  }
   if (route.walkDistanceM > 0) {
     const distance = formatDistance(route.walkDistanceM, units);
     const text = t('guidance.chips.finalWalk', { distance });
@@ -34,6 +44,12 @@ export function listRouteNotes(plan: RoutePlan, route: Route, units: Units): Rou
     notes.push({ text, icon: 'cloud-off-outline', color: 'secondary' });
   }
   return notes;
+}
+
+/** A route starts away from a vehicle that has no mapped way out of where it stands. */
+function getStartGapM({ polyline, originLat, originLon }: Route): number {
+  const start = toPosition(getItemAt(decodePolyline(polyline), 0));
+  return getDistanceM({ lat: originLat, lon: originLon }, start);
 }
 
 function getExemptionNote(plan: RoutePlan, { exemptionsUsed }: Route): RouteNote {

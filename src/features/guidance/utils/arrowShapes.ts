@@ -1,4 +1,5 @@
 import type { Lane, LaneDirection, Maneuver } from '../../../shared/api/generated';
+import { clamp, toRadians } from '../../../shared/utils/math';
 
 /** An arrow in a 64 x 64 box. Left turns are right turns, mirrored. */
 export interface ArrowShape {
@@ -72,7 +73,7 @@ function createRoundaboutShape(angleDeg: number): ArrowShape {
   const exitDeg =
     angleDeg < FULL_CIRCLE_ANGLE_DEG
       ? MAX_EXIT_ANGLE_DEG
-      : Math.min(MAX_EXIT_ANGLE_DEG, Math.max(-MAX_EXIT_ANGLE_DEG, angleDeg));
+      : clamp(angleDeg, -MAX_EXIT_ANGLE_DEG, MAX_EXIT_ANGLE_DEG);
   const entryPoint = getPolarPoint(ROUNDABOUT_RADIUS, 180).join(' ');
   const exitPoint = getPolarPoint(ROUNDABOUT_RADIUS, exitDeg).join(' ');
   const headPoint = getPolarPoint(ROUNDABOUT_EXIT_RADIUS, exitDeg);
@@ -86,7 +87,7 @@ function createRoundaboutShape(angleDeg: number): ArrowShape {
 }
 
 function getPolarPoint(radius: number, angleDeg: number): [x: number, y: number] {
-  const angleRad = (angleDeg * Math.PI) / 180;
+  const angleRad = toRadians(angleDeg);
   return [CENTRE + radius * Math.sin(angleRad), CENTRE - radius * Math.cos(angleRad)];
 }
 

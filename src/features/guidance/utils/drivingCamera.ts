@@ -5,6 +5,8 @@ import {
   type EdgePadding,
 } from '../../../shared/services/mapView';
 import { createRuler, toLonLat, toPosition } from '../../../shared/utils/geo';
+import { clamp, toRadians } from '../../../shared/utils/math';
+import { getMetresPerDp } from '../../map/utils/mapStyle';
 import { getPointAt, sliceRouteLine, type Pose } from '../../routing/routeLine';
 import { getLeadDistanceM, LEADS } from '../core/leadDistances';
 import {
@@ -23,11 +25,10 @@ const LAST_ROAD_APPROACH_DISTANCE_M = 300;
 const TURN_EXIT_LENGTH_M = 40;
 const DRIVING_PITCH_DEG = 45;
 const MIN_ZOOM = 12;
+const OPEN_SHEET_ZOOM = 16;
 const MAX_DRIVING_ZOOM = 17.3;
 const MAX_APPROACH_ZOOM = 18.2;
 
-/** The scale of 512 dp tiles at zoom 0 on the equator. */
-const METRES_PER_DP_AT_ZOOM_0 = 78_271.5;
 /** The map renderer's field of view puts the camera this many view heights from the ground. */
 const CAMERA_DISTANCE_FACTOR = 1.5;
 
@@ -49,6 +50,8 @@ export interface CameraFrame {
   coveredEdges: EdgePadding;
   /** The height of the controls along the bottom of the remaining area, on approach. */
   controlsHeight: number;
+  /** An open sheet leaves room for the vehicle alone. */
+  isSheetOpen?: boolean;
 }
 
 /** Metres from the vehicle, along and across its heading. */
@@ -66,20 +69,30 @@ export function getDrivingCamera(
   destination: Position,
   frame: CameraFrame,
 ): CentredCameraTarget {
-  const { line, distanceM } = guidance;
-  const framing = isApproaching(guidance)
-    ? frameApproach(
-        vehicle,
-        [vehicle, destination, ...sliceRouteLine(line, distanceM, line.lengthM).map(toPosition)],
-        frame,
-      )
-    : frameRoadAhead(vehicle, listFocusPositions(guidance), frame);
   return {
-    ...framing,
+    ...getFraming(guidance, vehicle, destination, frame),
     bearingDeg: vehicle.headingDeg,
     durationMs: PUCK_TRANSITION_MS,
     easing: 'linear',
   };
+}
+
+function getFraming(
+  guidance: GuidanceState,
+  vehicle: Pose,
+  destination: Position,
+  frame: CameraFrame,
+): Framing {
+  if (frame.isSheetOpen) {
+    const centre = { lat: vehicle.lat, lon: vehicle.lon };
+    return { centre, zoom: OPEN_SHEET_ZOOM, pitchDeg: 0, padding: frame.coveredEdges };
+  }
+  if (isApproaching(guidance)) {
+    const { line, distanceM } = guidance;
+    const remainingPath = sliceRouteLine(line, distanceM, line.lengthM).map(toPosition);
+    return frameApproach(vehicle, [vehicle, destination, ...remainingPath], frame);
+  }
+  return frameRoadAhead(vehicle, listFocusPositions(guidance), frame);
 }
 
 function isApproaching(guidance: GuidanceState): boolean {
@@ -105,7 +118,7 @@ function frameRoadAhead(vehicle: Pose, positions: Position[], frame: CameraFrame
   const spaceAbove = Math.max(MIN_EXTENT, height - puckOffset - TURN_MARGIN);
   const spaceBeside = Math.max(MIN_EXTENT, width / 2 - SIDE_MARGIN);
   const cameraDistance = frame.height * CAMERA_DISTANCE_FACTOR;
-  const pitchRad = (DRIVING_PITCH_DEG * Math.PI) / 180;
+  const pitchRad = toRadians(DRIVING_PITCH_DEG);
 
   // At `scale` dp per metre, perspective shrinks a length at `aheadM` by the factor
   // 1 + scale * aheadM * sin(pitch) / cameraDistance. This solves "fits in `space`" for scale.
@@ -162,7 +175,7 @@ function getRelativeOffset(vehicle: Pose, position: Position): RelativeOffset {
   const ruler = createRuler(vehicle.lat);
   const distanceM = ruler.distance(toLonLat(vehicle), toLonLat(position));
   const bearingDeg = ruler.bearing(toLonLat(vehicle), toLonLat(position));
-  const angleRad = ((bearingDeg - vehicle.headingDeg) * Math.PI) / 180;
+  const angleRad = toRadians(bearingDeg - vehicle.headingDeg);
   return { aheadM: distanceM * Math.cos(angleRad), rightM: distanceM * Math.sin(angleRad) };
 }
 
@@ -180,6 +193,5 @@ function getRange(values: number[]): { middle: number; length: number } {
 }
 
 function convertScaleToZoom(dpPerMetre: number, lat: number, maxZoom: number): number {
-  const zoom = Math.log2(dpPerMetre * METRES_PER_DP_AT_ZOOM_0 * Math.cos((lat * Math.PI) / 180));
-  return Math.min(maxZoom, Math.max(MIN_ZOOM, zoom));
+  return clamp(Math.log2(dpPerMetre * getMetresPerDp(lat, 0)), MIN_ZOOM, maxZoom);
 }

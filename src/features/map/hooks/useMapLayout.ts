@@ -5,7 +5,7 @@ import type { EdgePadding } from '../../../shared/services/mapView';
 
 const MIN_TABLET_WIDTH = 700;
 
-export interface MapLayout {
+interface MapLayout {
   /** True in landscape and on tablets, where panels form a column at the left. */
   isDocked: boolean;
   insets: EdgePadding;
@@ -13,6 +13,8 @@ export interface MapLayout {
   panelFrame: { left: number; width: number };
   /** Returns the edges of the map that system bars, and panels of these heights, cover. */
   getCoveredEdges: (panelHeights: { top: number; bottom: number }) => EdgePadding;
+  /** Returns the edges that system bars, and a `ModalSheet` that reveals the map, cover. */
+  getModalCoveredEdges: (sheetHeight: number) => EdgePadding;
 }
 
 export function useMapLayout(): MapLayout {
@@ -28,6 +30,10 @@ export function useMapLayout(): MapLayout {
       isDocked
         ? { ...insets, left: insets.left + panelWidth }
         : { ...insets, top: Math.max(top, insets.top), bottom: Math.max(bottom, insets.bottom) },
+    getModalCoveredEdges: sheetHeight =>
+      width > height
+        ? { ...insets, left: insets.left + sizes.maxContentWidth }
+        : { ...insets, bottom: sheetHeight },
   };
 }
 

@@ -1,6 +1,5 @@
-import { isAxiosError } from 'axios';
+import { captureUnexpectedError } from '../../../shared/api/errors';
 import type { Position } from '../../../shared/api/generated';
-import { captureError } from '../../../shared/services/services';
 import { getCell, getCellBox } from '../utils/gridCells';
 import { RoadNetwork, type RoadLoader } from './RoadNetwork';
 
@@ -54,9 +53,7 @@ export class RoadCellCache {
       );
       this.storeCell(key, { status: 'loaded', network: new RoadNetwork(roads, position.lat) });
     } catch (error) {
-      if (!isAxiosError(error)) {
-        captureError(error);
-      }
+      captureUnexpectedError(error);
       this.storeCell(key, { status: 'unavailable', retryAt: Date.now() + CELL_RETRY_DELAY_MS });
     }
     if (!signal.aborted) {

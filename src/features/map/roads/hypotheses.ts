@@ -4,6 +4,7 @@
  */
 import type { PositionFix } from '../../../shared/services/positioning';
 import { getHeadingDeltaDeg, toLonLat } from '../../../shared/utils/geo';
+import { clamp, toRadians } from '../../../shared/utils/math';
 import { getCourseDeg } from '../position/fixRules';
 import type { Road, RoadNetwork, RoadSegment } from './RoadNetwork';
 
@@ -33,7 +34,7 @@ export interface Hypothesis {
   cost: number;
 }
 
-export interface Observation {
+interface Observation {
   network: RoadNetwork;
   fix: PositionFix;
   /** The distance driven since the previous fix. */
@@ -113,7 +114,7 @@ function correctPrediction(prediction: Hypothesis, observation: Observation): Hy
   const fixWeight = TRAVEL_SIGMA_M ** 2 / (TRAVEL_SIGMA_M ** 2 + positionSigmaM ** 2);
   const blendedOffsetM =
     fixWeight * projectFix(segment, observation) + (1 - fixWeight) * prediction.offsetM;
-  const offsetM = Math.min(Math.max(blendedOffsetM, 0), segment.lengthM);
+  const offsetM = clamp(blendedOffsetM, 0, segment.lengthM);
   const point = network.ruler.destination(segment.start, offsetM, segment.bearingDeg);
   const cost =
     prediction.cost +
@@ -139,7 +140,7 @@ function getSegmentCost(
 function projectFix(segment: RoadSegment, { network: { ruler }, fix }: Observation): number {
   const point = toLonLat(fix);
   const angleDeg = ruler.bearing(segment.start, point) - segment.bearingDeg;
-  return ruler.distance(segment.start, point) * Math.cos((angleDeg * Math.PI) / 180);
+  return ruler.distance(segment.start, point) * Math.cos(toRadians(angleDeg));
 }
 
 function isNamed({ name, roadNumber }: Road): boolean {

@@ -1,6 +1,7 @@
 import type { MapTheme } from '../../../shared/constants/theme';
 import type { LineWidths } from '../../../shared/services/mapView';
 import { getServices } from '../../../shared/services/services';
+import { toRadians } from '../../../shared/utils/math';
 
 /** The lowest label layer of the server's styles. Shapes lie below it, so names stay readable. */
 export const FIRST_LABEL_LAYER_ID = 'one-way-arrow';
@@ -49,7 +50,7 @@ export function createPlainStyle(backgroundColor: string): PlainStyle {
 }
 
 export function getMetresPerDp(lat: number, zoom: number): number {
-  return (EQUATOR_LENGTH_M * Math.cos((lat * Math.PI) / 180)) / (TILE_SIZE_DP * 2 ** zoom);
+  return (EQUATOR_LENGTH_M * Math.cos(toRadians(lat))) / (TILE_SIZE_DP * 2 ** zoom);
 }
 
 export function createLineWidthExpression([atZoom12, atZoom18]: LineWidths): ZoomExpression {

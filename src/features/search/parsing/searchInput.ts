@@ -12,7 +12,7 @@ const THREE_WORDS = String.raw`([a-zà-ž]+\.[a-zà-ž]+\.[a-zà-ž]+)`;
 /** Among other words they need their slashes, or "www.example.com" would be an address. */
 const THREE_WORDS_PATTERN = new RegExp(`^/*${THREE_WORDS}$|///${THREE_WORDS}`);
 
-export type SearchInput =
+type SearchInput =
   | { kind: 'empty' }
   | { kind: 'position'; place: Place }
   | { kind: 'threeWords'; words: string }

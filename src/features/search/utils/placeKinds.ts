@@ -39,7 +39,7 @@ const KIND_ICONS = {
 } satisfies Record<string, IconName>;
 
 /** The groups in which the app presents the server's open-ended categories. */
-export type PlaceKind = keyof typeof KIND_ICONS;
+type PlaceKind = keyof typeof KIND_ICONS;
 
 const GROUPED_CATEGORIES: [PlaceKind, string[]][] = [
   ['area', ['city', 'borough', 'town', 'village', 'hamlet', 'suburb', 'quarter', 'neighbourhood']],

@@ -4,6 +4,7 @@ import { getTestPosition, type Offset } from '../../../../../dev/testing/routes'
 import type { Position } from '../../../../shared/api/generated';
 import type { CentredCameraTarget } from '../../../../shared/services/mapView';
 import { createRuler, toLonLat } from '../../../../shared/utils/geo';
+import { toRadians } from '../../../../shared/utils/math';
 import { getDrivingCamera, type CameraFrame } from '../drivingCamera';
 
 const TURN = getTestPosition([0, 1000]);
@@ -21,7 +22,6 @@ const FRAMES: CameraFrame[] = [
 /** The map renderer's perspective projection. */
 function projectToScreen(position: Position, camera: CentredCameraTarget, frame: CameraFrame) {
   const { centre, zoom, bearingDeg, pitchDeg, padding } = camera;
-  const toRadians = (angleDeg: number) => (angleDeg * Math.PI) / 180;
   const ruler = createRuler(centre.lat);
   const scale = (TILE_SIZE * 2 ** zoom) / (EQUATOR_LENGTH_M * Math.cos(toRadians(centre.lat)));
   const length = scale * ruler.distance(toLonLat(centre), toLonLat(position));
