@@ -10,6 +10,7 @@ from clearway.routing.kernels import kernel
 Record = np.void
 
 MAX_STRAIGHT_DEG = 20
+MAX_NEW_ROAD_AHEAD_DEG = 30
 MAX_AHEAD_DEG = 50
 MIN_CORNER_DEG = 60
 MAX_BEND_DEG = 100
@@ -110,6 +111,11 @@ def is_obviously_preferred(edges: Records, turn: Record, alternative: Record) ->
     straighter_by_deg = abs(alternative["angle_deg"]) - abs(turn["angle_deg"])
     priority_lead = get_priority(target) - get_priority(other)
     stays_on_road, other_stays_on_road = is_same_road(source, target), is_same_road(source, other)
+    # At a skewed T-junction, being the straighter of two equal roads is not enough.
+    max_angle_deg = MAX_AHEAD_DEG if stays_on_road else MAX_NEW_ROAD_AHEAD_DEG
+    is_merge = source["flags"] & EdgeFlag.ONE_WAY and abs(alternative["angle_deg"]) > MAX_BEND_DEG
+    if priority_lead <= 0 and abs(turn["angle_deg"]) > max_angle_deg and not is_merge:
+        return False
     if other_stays_on_road and priority_lead < 0:
         return bool(abs(alternative["angle_deg"]) > MAX_BEND_DEG)
     if priority_lead > 0 and (stays_on_road or get_priority(target) == get_priority(source)):
