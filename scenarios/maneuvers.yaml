@@ -167,3 +167,28 @@
     - name: it is announced as the turn that it makes
       trip: s n
       expected: { nodes: sabcn, maneuvers: [turnLeft North Road] }
+
+- name: skewed T-junction
+  map: |2
+    w
+      x
+      | e
+      s
+  ways: { sx: name=Mill Lane, wxe: name=Stamford Road }
+  cases:
+    - name: the shallower direction is still a turn
+      trip: s w
+      expected: { maneuvers: [turnLeft Stamford Road] }
+
+- name: cycle lane beside the marked lanes
+  map: |2
+        l
+    s---a---t
+  ways:
+    sa: oneway=yes, turn:lanes=left|left|through, bicycle:lanes=designated|yes|yes
+    at:
+    al:
+  cases:
+    - name: the hint omits it
+      trip: s l
+      expected: { lanes: [true, false] }

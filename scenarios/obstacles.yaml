@@ -139,3 +139,32 @@
     - name: an ambulance takes the same lane at a shallow angle
       trip: t a
       expected: { nodes: txa }
+
+- name: low bridge on the only road
+  map: |2
+    s---a---b---t
+  ways: { sa, ab: maxheight=2, bt }
+  cases:
+    - name: the route ends before it
+      trip: s t
+      expected: { nodes: sa, walkDistanceM: 200 }
+
+- name: low bridge at the origin
+  map: |2
+    a---b---t
+  ways: { ab: maxheight=2, bt }
+  cases:
+    - name: the route does not start beyond it
+      trip: a t
+      expected: { error: no_route }
+
+- name: gateway narrower than the vehicle
+  map: |2
+    s---x---t
+  ways: { sx, xt: access=private }
+  nodes:
+    x: barrier=gate, width=2.2
+  cases:
+    - name: the route ends at it
+      trip: s t
+      expected: { nodes: sx, walkDistanceM: 100 }

@@ -63,6 +63,9 @@
     - name: an incident on the carriageway is reached along it
       trip: a 3
       expected: { endsOn: Parkway }
+    - name: a vehicle on the hard shoulder starts on it
+      trip: 2 n
+      expected: { nodes: n }
     - name: a building beside it is reached from the street
       trip: a 2
       expected: { endsOn: Surface Street }
@@ -200,3 +203,22 @@
     - name: so is such an origin
       trip: 2 a
       expected: { error: outside_coverage }
+
+- name: address on a closed street, with a drive further off than the next street
+  gridM: 20
+  map: |2
+    s-------a---------e
+            |         |
+            |   1     |
+            b-----c   |
+                      f
+  ways:
+    sae:
+    ab: name=Side Street
+    bc: name=Front Street, maxwidth=2
+    ef: highway=service
+  cases:
+    - name: the route ends at the nearest reachable point
+      trip: s 1
+      street: Front Street
+      expected: { walkDistanceM: 40 }

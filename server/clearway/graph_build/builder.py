@@ -9,6 +9,7 @@ import numpy as np
 from numpy.lib.recfunctions import require_fields
 
 from clearway.errors import ClearwayError
+from clearway.graph_build.access_areas import separate_access_areas
 from clearway.graph_build.attributes import count_unparsed_tags, interpret_nodes, interpret_ways
 from clearway.graph_build.connectivity import flag_detached_fragments, flag_main_network
 from clearway.graph_build.edges import create_edges
@@ -104,6 +105,7 @@ def connect_edges(
     """Return `edges` with their duplicates and flags, and the finished turns between them."""
     check_roads_exist(edges)
     turns = create_turns(edges, network, rules)
+    separate_access_areas(edges, turns, rules)
     index_turns(edges, turns)
 
     resolver = RelationResolver(edges, turns, network)

@@ -97,7 +97,9 @@ def add_way(roads: OsmRoads, way: OsmObject) -> None:
     elif "barrier" in tags and is_barrier_line(tags):
         # A line blocks the roads that cross it, but not a road that it merely ends on.
         tag_set = roads.node_tag_sets.intern(select_rule_tags(tags))
-        for node_id in parse_points(way)[0][1:-1]:
+        node_ids, _ = parse_points(way)
+        is_ring = node_ids[0] == node_ids[-1]
+        for node_id in node_ids[1:] if is_ring else node_ids[1:-1]:
             roads.tagged_node_rows.extend((node_id, tag_set))
 
 

@@ -38,7 +38,7 @@ class RuleTable(InternTable[tuple[Restriction, ...]]):
         return self.intern(tuple(dict.fromkeys((*self.values[rule], *restrictions))))
 
     def find_rules(self, effect: Effect) -> Mask:
-        return np.array([any(item.effect is effect for item in rule) for rule in self.values])
+        return np.array([any(effect in item.effect for item in rule) for rule in self.values])
 
 
 def get_range_starts(counts: Integers) -> Integers:

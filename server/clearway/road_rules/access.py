@@ -30,6 +30,7 @@ PUBLIC_ACCESS_KEYS = ("access", *MOTOR_ACCESS_KEYS)
 
 PERMITTED_VALUES = frozenset({"yes", "designated", "permissive", "official", "public"})
 BUS_VALUES = frozenset({"bus", "psv"})
+BUS_PERMITTED_VALUES = PERMITTED_VALUES | BUS_VALUES | {"only", "local"}
 ACCESS_BY_VALUE = {
     **dict.fromkeys(PERMITTED_VALUES, Access.OPEN),
     **dict.fromkeys(PURPOSES | {"discouraged", "unsuitable", "restricted"}, Access.ACCESS_ONLY),
@@ -68,7 +69,7 @@ def is_bus_road(tags: Tags) -> bool:
 
 def admits_buses(tags: Tags, direction: Direction) -> bool:
     if value := get_value(tags, f"bus:{direction}", "bus", f"psv:{direction}", "psv"):
-        return value in PERMITTED_VALUES or value == "only"
+        return not BUS_PERMITTED_VALUES.isdisjoint(split_values(value))
     public_values = split_values(get_public_value(tags, direction))
     return is_bus_road(tags) or not BUS_VALUES.isdisjoint(public_values)
 
@@ -90,12 +91,17 @@ def is_banned_by_default(tags: Tags, direction: Direction) -> bool:
     )
 
 
-def classify_ban(tags: Tags, direction: Direction, clause: Clause) -> Effect:
-    """Return what a crew needs to pass where `clause` bans the public."""
+def get_tagged_exemption(tags: Tags, direction: Direction) -> Effect:
+    """Return the exemption that a bus or emergency tag grants, or no bit if neither does."""
     if admits_buses(tags, direction):
         return Effect.BUS_GATE
-    if admits_emergency_vehicles(tags, direction):
-        return Effect.EMERGENCY_ACCESS
+    return Effect.EMERGENCY_ACCESS if admits_emergency_vehicles(tags, direction) else Effect(0)
+
+
+def classify_ban(tags: Tags, direction: Direction, clause: Clause) -> Effect:
+    """Return what a crew needs to pass where `clause` bans the public."""
+    if exemption := get_tagged_exemption(tags, direction):
+        return exemption
     if get_value(tags, "highway").startswith("motorway"):
         return Effect.CLOSED
     # A traffic filter bans motor vehicles or some hours. A plain access=no may be a locked site.
@@ -105,10 +111,10 @@ def classify_ban(tags: Tags, direction: Direction, clause: Clause) -> Effect:
 
 def classify_clause(tags: Tags, direction: Direction, clause: Clause) -> Effect | None:
     match parse_access(clause.value):
-        case Access.OPEN:
-            return Effect.ACCESS_ONLY if clause.needs_purpose else None
-        case Access.ACCESS_ONLY:
-            return Effect.ACCESS_ONLY
+        case Access.OPEN if not clause.needs_purpose:
+            return None
+        case Access.OPEN | Access.ACCESS_ONLY:
+            return Effect.ACCESS_ONLY | get_tagged_exemption(tags, direction)
         case Access.BANNED:
             return classify_ban(tags, direction, clause)
         case Access.UNKNOWN:

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from enum import IntEnum
 
 from clearway.road_rules.access import (
+    MOTOR_ACCESS_KEYS,
     Access,
     admits_buses,
     admits_emergency_vehicles,
@@ -40,9 +41,10 @@ GATE_TYPES = frozenset(
 OBSTACLE_TYPES = frozenset(
     {"bollard", "block", "planter", "bus_trap", "sump_buster", "jersey_barrier", "cycle_barrier"}
     | {"kissing_gate", "stile", "chain", "rising_bollard", "post", "wall", "turnstile"}
+    | {"motorcycle_barrier", "horse_stile", "full-height_turnstile", "wicket_gate", "tank_trap"}
 )
 # Walls and kerbs are usually drawn straight across their own openings.
-LINE_TYPES = (OBSTACLE_TYPES | GATE_TYPES) - {"wall", "kerb", "yes"}
+LINE_TYPES = (OBSTACLE_TYPES | GATE_TYPES | {"height_restrictor"}) - {"wall", "kerb", "yes"}
 YIELDING_BOLLARDS = frozenset({"rising", "flexible"})
 LEVEL_KERBS = frozenset({"lowered", "flush", "no"})
 UNLOCKED_VALUES = FALSE_VALUES | {"open"}
@@ -77,7 +79,8 @@ def classify_barrier_type(barrier_type: str, tags: Tags, direction: Direction) -
     public_value = get_public_value(tags, direction)
     if parse_access(public_value) is Access.OPEN:
         return Barrier.PUBLIC_GATE
-    if parse_access(public_value) is Access.ACCESS_ONLY:
+    # A plain access=private on a fence says who owns it, not that it opens.
+    if parse_access(get_value(tags, *reversed(MOTOR_ACCESS_KEYS))) is Access.ACCESS_ONLY:
         return Barrier.GATE
     is_ever_opened = (
         public_value not in {"no", "prohibited"}

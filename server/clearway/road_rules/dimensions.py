@@ -17,17 +17,17 @@ NARROW_ROAD_WIDTH_CM = 400
 AXLE_COUNT = 2
 
 DIMENSION_BY_KEY = {
-    "maxwidth": Dimension.WIDTH_CM,
-    "maxheight": Dimension.HEIGHT_CM,
-    "maxlength": Dimension.LENGTH_CM,
-    "maxweight": Dimension.WEIGHT_KG,
-    "maxweightrating": Dimension.WEIGHT_KG,
-    "maxaxleload": Dimension.WEIGHT_KG,
+    **dict.fromkeys(("maxwidth", "max_width"), Dimension.WIDTH_CM),
+    **dict.fromkeys(("maxheight", "max_height"), Dimension.HEIGHT_CM),
+    **dict.fromkeys(("maxlength", "max_length"), Dimension.LENGTH_CM),
+    **dict.fromkeys(("maxweight", "max_weight", "maxweightrating"), Dimension.WEIGHT_KG),
+    **dict.fromkeys(("maxgcweight", "maxgcweightrating", "maxaxleload"), Dimension.WEIGHT_KG),
 }
 # Any other suffix holds a remark (`:signed`, `:note`) or a limit for other traffic (`:bus`).
 LIMIT_KEY_SUFFIXES = frozenset(
     {"physical", "legal", "imperial", "metric", "lanes", "hgv", "goods", "vehicle", "motor_vehicle"}
-    | {"motorcar", "emergency", "conditional", *Direction}
+    | {"motorcar", "emergency", "inch", "ft", "feet", "left", "right", "both", "centre", "min"}
+    | {"conditional", *Direction}
 )
 LARGER_THAN_CAR = (VehicleClass.VAN, VehicleClass.AMBULANCE, VehicleClass.FIRE_APPLIANCE)
 SHARP_NARROW_TURN = Restriction(
@@ -51,7 +51,9 @@ def get_dimension_restrictions(tags: Tags, direction: Direction) -> list[Restric
                 replace(restriction, limit=restriction.limit * factor)
                 for restriction in get_limit_restrictions(tags, key, dimension)
             ]
-    restrictions += create_limit(get_value(tags, "width"), Dimension.WIDTH_CM, Effect.ACCESS_ONLY)
+    # A narrow carriageway has verges, but the opening of a barrier has none.
+    width_effect = Effect.CLOSED if is_affirmed(tags, "barrier") else Effect.ACCESS_ONLY
+    restrictions += create_limit(get_width_value(tags), Dimension.WIDTH_CM, width_effect)
 
     has_height = any(restriction.dimension is Dimension.HEIGHT_CM for restriction in restrictions)
     if "height_restrictor" in get_value(tags, "barrier") and not has_height:
@@ -61,6 +63,10 @@ def get_dimension_restrictions(tags: Tags, direction: Direction) -> list[Restric
             )
         )
     return restrictions
+
+
+def get_width_value(tags: Tags) -> str:
+    return get_value(tags, "width:carriageway", "width")
 
 
 def create_limit(value: str, dimension: Dimension, effect: Effect) -> list[Restriction]:
@@ -74,7 +80,12 @@ def create_limit(value: str, dimension: Dimension, effect: Effect) -> list[Restr
 
 def get_limit_restrictions(tags: Tags, key: str, dimension: Dimension) -> Iterator[Restriction]:
     clauses = parse_clauses(get_value(tags, f"{key}:conditional"))
-    waivers = [clause for clause in clauses if clause.is_parsed and clause.value in NO_LIMIT_VALUES]
+    # Any limit but a weight may be physical, whatever its sign excepts.
+    waivers = [
+        clause
+        for clause in clauses
+        if dimension is Dimension.WEIGHT_KG and clause.is_parsed and clause.value in NO_LIMIT_VALUES
+    ]
     is_waived_for_access = any(waiver.needs_purpose and not waiver.periods for waiver in waivers)
     waived_periods = tuple(
         period for waiver in waivers if not waiver.needs_purpose for period in waiver.periods
@@ -102,7 +113,7 @@ def get_heavy_goods_restrictions(tags: Tags, direction: Direction) -> Iterator[R
 
 def is_narrow(tags: Tags) -> bool:
     """Return whether a way or a node leaves a large vehicle no room for a sharp turn."""
-    widths = create_limit(get_value(tags, "width"), Dimension.WIDTH_CM, Effect.ACCESS_ONLY)
+    widths = create_limit(get_width_value(tags), Dimension.WIDTH_CM, Effect.ACCESS_ONLY)
     return (
         is_affirmed(tags, "narrow")
         or any(width.limit < NARROW_ROAD_WIDTH_CM for width in widths)

@@ -39,11 +39,14 @@ def get_lane_value(tags: Tags, direction: Direction, *keys: str) -> str:
     return value
 
 
+def find_designated_lanes(lane_access: str) -> set[int]:
+    return {index for index, value in enumerate(lane_access.split("|")) if value == "designated"}
+
+
 def find_bus_lanes(tags: Tags, direction: Direction) -> set[int]:
     """Return the indexes of the with-flow bus lanes, counted from the left."""
     if lane_access := get_lane_value(tags, direction, "bus:lanes", "psv:lanes"):
-        values = enumerate(lane_access.split("|"))
-        return {index for index, value in values if value == "designated"}
+        return find_designated_lanes(lane_access)
     nearside = "left" if direction is Direction.FORWARD else "right"
     bus_lane_count = get_lane_value(tags, direction, "lanes:bus", "lanes:psv")
     has_busway = get_value(tags, f"busway:{nearside}", "busway:both", "busway") == "lane"
@@ -51,14 +54,16 @@ def find_bus_lanes(tags: Tags, direction: Direction) -> set[int]:
 
 
 def get_lanes(tags: Tags, direction: Direction) -> tuple[MarkedLane, ...]:
-    """Return the lanes from left to right, or none if their arrows are not mapped."""
+    """Return the motor lanes from left to right, or none if their arrows are not mapped."""
     turn_lanes = get_lane_value(tags, direction, "turn:lanes")
     if not turn_lanes:
         return ()
     bus_lanes = find_bus_lanes(tags, direction)
+    cycle_lanes = find_designated_lanes(get_lane_value(tags, direction, "bicycle:lanes"))
     return tuple(
         MarkedLane(parse_lane_directions(markings), index in bus_lanes)
         for index, markings in enumerate(turn_lanes.split("|"))
+        if index in bus_lanes or index not in cycle_lanes
     )
 
 

@@ -18,6 +18,7 @@ NUMBER = r"(\d+(?:\.\d+)?)"
 FEET_AND_INCHES_PATTERN = re.compile(
     rf"{NUMBER} *(?:'|ft\.?|feet|foot|(?<=^\d)\")[ -]*(?:{NUMBER} *(?:\"|''?|in\.?|inch(?:es)?)?)?"
 )
+THOUSANDS_SEPARATOR_PATTERN = re.compile(r"(?<=\d)[, ](?=\d{3} *(?:kg|lb|mm))")
 ASCII_PUNCTUATION = str.maketrans(
     ",\N{PRIME}\N{RIGHT SINGLE QUOTATION MARK}\N{DOUBLE PRIME}\N{RIGHT DOUBLE QUOTATION MARK}",
     ".''\"\"",
@@ -29,7 +30,7 @@ def parse_limit(value: str, dimension: Dimension) -> int | None:
 
     Raises ValueError if `value` is neither.
     """
-    text = value.lower().translate(ASCII_PUNCTUATION)
+    text = THOUSANDS_SEPARATOR_PATTERN.sub("", value.lower()).translate(ASCII_PUNCTUATION)
     parts = [part.strip() for part in re.split(r"[;|/()]", text) if part.strip()]
     parse_figure = parse_weight_kg if dimension is Dimension.WEIGHT_KG else parse_length_cm
     return min((parse_figure(part) for part in parts if part not in NO_LIMIT_VALUES), default=None)

@@ -50,6 +50,7 @@ def has_contraflow_bus_lane(tags: Tags, direction: Direction) -> bool:
         permits_direction(get_value(tags, "oneway:bus", "oneway:psv"), direction)
         or any(get_value(tags, key).startswith("opposite") for key in CONTRAFLOW_LANE_KEYS)
         or get_value(tags, f"bus:{direction}", f"psv:{direction}") in PERMITTED_VALUES
+        or get_value(tags, f"lanes:bus:{direction}", f"lanes:psv:{direction}") not in {"", "0"}
     )
 
 

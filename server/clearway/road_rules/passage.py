@@ -15,13 +15,14 @@ from clearway.road_rules.barriers import (
 from clearway.road_rules.dimensions import DIMENSION_BY_KEY, get_dimension_restrictions
 from clearway.road_rules.one_way import get_one_way_restrictions
 from clearway.road_rules.restrictions import (
+    ALWAYS_ACCESS_ONLY,
     ALWAYS_CLOSED,
     EXEMPTION_KIND_BY_EFFECT,
     Dimension,
     Effect,
     Restriction,
 )
-from clearway.road_rules.roads import Direction, Tags, get_road_class
+from clearway.road_rules.roads import Direction, Tags, get_road_class, get_value, is_affirmed
 from clearway.vehicles.schemas import ExemptionKind
 
 # The first component of every key that this package reads. The import drops all other tags.
@@ -29,8 +30,12 @@ RULE_KEY_PREFIXES = frozenset(
     {"highway", "area", "service", "junction", "tunnel", "dual_carriageway", "type", "oneway"}
     | {"access", "vehicle", "motor_vehicle", "motorcar", "bus", "psv", "busway", "emergency", "hgv"}
     | {"barrier", "bollard", "kerb", "locked", "impassable", "smoothness", "traffic_calming"}
-    | {"width", "narrow", "lanes", "turn", "maxspeed", "surface", *DIMENSION_BY_KEY}
+    | {"width", "narrow", "lanes", "turn", "maxspeed", "surface", "cycleway", "bicycle"}
+    | set(DIMENSION_BY_KEY)
 )
+# On a node of one of these, FEATURE_KEYS describe that feature rather than the road through it.
+ROADSIDE_FEATURES = frozenset({"crossing", "bus_stop", "mini_roundabout", "asl"})
+FEATURE_KEYS = frozenset({"access", "width"})
 
 
 class Limits(NamedTuple):
@@ -73,12 +78,17 @@ def get_way_passage(tags: Tags, direction: Direction) -> Passage | None:
         return None
     restrictions = list(get_one_way_restrictions(tags, direction))
     if not is_through_road(tags, road_class, direction):
-        restrictions.append(Restriction(Effect.ACCESS_ONLY))
+        restrictions.append(ALWAYS_ACCESS_ONLY)
     return create_passage(tags, direction, restrictions)
 
 
 def get_node_passage(tags: Tags, direction: Direction = Direction.FORWARD) -> Passage | None:
     """Return the terms of driving through a node, or None if no profile ever may."""
+    if is_affirmed(tags, "bollard"):
+        tags = {"barrier": "bollard", **tags}
+    features = (get_value(tags, "highway"), get_value(tags, "cycleway"))
+    if "barrier" not in tags and not ROADSIDE_FEATURES.isdisjoint(features):
+        tags = {key: value for key, value in tags.items() if key not in FEATURE_KEYS}
     return create_passage(tags, direction, [])
 
 
@@ -94,6 +104,9 @@ def create_passage(
     ]
     if ALWAYS_CLOSED in restrictions:
         return None
+    if ALWAYS_ACCESS_ONLY in restrictions:
+        # No exemption makes a through road of a drive or a gate, so none is declared there.
+        restrictions = [item for item in restrictions if item.effect.bit_count() == 1]
     return Passage(tuple(dict.fromkeys(restrictions)), DELAY_S_BY_BARRIER.get(barrier, 0))
 
 

@@ -57,6 +57,7 @@ class Restriction:
     """An effect, and the conditions that must all hold for it to apply."""
 
     effect: Effect
+    """One bit, or ACCESS_ONLY with the exemption that replaces it for a profile that has it."""
     vehicle_classes: tuple[VehicleClass, ...] = tuple(VehicleClass)
     dimension: Dimension | None = None
     limit: int = 0
@@ -67,3 +68,4 @@ class Restriction:
 
 
 ALWAYS_CLOSED = Restriction(Effect.CLOSED)
+ALWAYS_ACCESS_ONLY = Restriction(Effect.ACCESS_ONLY)

@@ -57,8 +57,8 @@ def split_values(value: str) -> list[str]:
 
 
 def parse_types(value: str) -> set[str]:
-    """Return the items of `value` in their standard spelling: "speed humps" gives "hump"."""
-    items = (item.replace(" ", "_").removeprefix("speed_") for item in split_values(value))
+    """Return the items of `value` in their standard spelling: "lift gates" is "lift_gate"."""
+    items = (item.replace(" ", "_") for item in split_values(value))
     return {item if item == "yes" else item.removesuffix("s") for item in items}
 
 

@@ -32,7 +32,7 @@ class TurnRule(NamedTuple):
 
 
 def get_turn_rules(tags: Tags) -> Iterator[TurnRule]:
-    relation_type = get_value(tags, "type")
+    relation_type = get_value(tags, "type").removesuffix(":conditional") or "restriction"
     exceptions = re.split(r"[;,\s]+", get_value(tags, "except"))
     if relation_type not in RESTRICTION_KEYS or "emergency" in exceptions:
         return

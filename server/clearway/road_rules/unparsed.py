@@ -4,7 +4,7 @@ from clearway.road_rules.access import PUBLIC_ACCESS_KEYS, Access, parse_access
 from clearway.road_rules.barriers import GATE_TYPES, OBSTACLE_TYPES, OPEN_TYPES
 from clearway.road_rules.conditions import parse_clauses
 from clearway.road_rules.dimensions import get_limit_dimension
-from clearway.road_rules.humps import HUMP_TYPES, LEVEL_TYPES
+from clearway.road_rules.humps import HUMP_PATTERN, LEVEL_TYPES
 from clearway.road_rules.measures import parse_limit
 from clearway.road_rules.one_way import ONE_WAY_KEYS, PERMITTED_DIRECTIONS_BY_VALUE
 from clearway.road_rules.restrictions import Dimension
@@ -47,7 +47,7 @@ def is_value_known(key: str, value: str) -> bool:
     if key == "barrier":
         return parse_types(value) <= BARRIER_TYPES
     if key == "traffic_calming":
-        return parse_types(value) <= HUMP_TYPES | LEVEL_TYPES
+        return all(map(HUMP_PATTERN.search, parse_types(value) - LEVEL_TYPES))
     if key == "maxspeed":
         return value in UNSTATED_LIMITS or parse_speed_limit_kph(value) is not None
     dimension = Dimension.WIDTH_CM if key == "width" else get_limit_dimension(key)

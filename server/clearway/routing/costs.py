@@ -88,6 +88,6 @@ def get_turn_duration_ds(turn: np.void, turn_effects: int) -> int:
 
 
 @kernel
-def enters_access_only_area(from_effects: int, onward_effects: int) -> bool:
-    """`onward_effects` are those of a turn and of the edge that it leads onto."""
-    return onward_effects & ACCESS_ONLY != 0 and from_effects & ACCESS_ONLY == 0
+def enters_access_only_area(from_effects: int, turn_effects: int, to_effects: int) -> bool:
+    """The parameters are the effects of a turn and of the edges that it joins."""
+    return (turn_effects | (to_effects & ~from_effects)) & ACCESS_ONLY != 0

@@ -24,6 +24,7 @@ SHARED_SOURCES = (
     "routing/heap.py",
     "routing/kernels.py",
     "routing/labels.py",
+    "routing/reachability.py",
 )
 
 

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 import numpy as np
 
+from clearway.road_rules.restrictions import Effect
 from clearway.routing.errors import NoRouteError
 from clearway.routing.graph import Span
 from clearway.routing.graph_format import DS_PER_S, EdgeFlag
@@ -18,6 +19,7 @@ from clearway.routing.traffic_overrides import NO_OVERRIDES
 HUMP_PENALTY_DS = 250
 HUMPLESS_ALLOWANCE_PERCENT = 20
 WALKING_SPEED_DM_PER_S = 14
+MAX_POSITION_ERROR_DM = 400
 
 U_TURN_LEAD_DM = 300
 SHORT_LEAD_PENALTY_DS_PER_DM = 1
@@ -75,6 +77,18 @@ def plan_route(context: SearchContext, request: RouteRequest) -> Plan:
     raise NoRouteError("No road near destination can be reached from origin with this profile")
 
 
+def plan_walk(plan: Plan) -> Plan:
+    """Return a plan that leaves the vehicle at the start of `plan`, and covers it all on foot."""
+    edge, start_dm, _ = plan.path.spans[0].tolist()
+    standstill = plan.path.steps[0]._replace(
+        edge_effects=0, end_distance_dm=0, total_duration_ds=0, total_hump_count=0
+    )
+    path = Path(0, np.array([Span(edge, start_dm, start_dm)]), [standstill])
+    walk_dm = plan.path.distance_dm + plan.destination.shortfall_dm
+    snaps = [snap._replace(distance_dm=walk_dm) for snap in plan.origin.snaps]
+    return Plan(path, plan.origin, Endpoint(snaps, walk_dm))
+
+
 def avoid_humps(search: PathSearch, fastest: Path) -> Path:
     if fastest.hump_count == 0:
         return fastest
@@ -105,11 +119,19 @@ def select_origin(context: SearchContext, request: RouteRequest) -> Endpoint:
     if not enclosure:
         return origin
     destination_snaps = next(rank_destinations(context.graph, request.destination, NO_OVERRIDES))
-    if any(snap.edge in enclosure for snap in destination_snaps):
-        return origin
-    # The vehicle got in, so the crew knows a way out that the map does not, such as a key.
-    outside = (point for point in origins if point.snaps[0].edge not in enclosure)
-    return next((point for point in outside if not find_enclosure(context, point, request)), origin)
+    if not any(snap.edge in enclosure for snap in destination_snaps):
+        # The vehicle got in, so the crew knows a way out that the map does not, such as a key.
+        for point in origins:
+            if point.snaps[0].edge not in enclosure and not find_enclosure(context, point, request):
+                return point
+    if origin.shortfall_dm > MAX_POSITION_ERROR_DM and is_on_closed_road(context, request):
+        raise NoRouteError("origin is on a road that does not admit this profile")
+    return origin
+
+
+def is_on_closed_road(context: SearchContext, request: RouteRequest) -> bool:
+    snaps = next(rank_origins(context.graph, request.origin))
+    return all(context.costing.rule_effects.item(snap.rule) & Effect.CLOSED for snap in snaps)
 
 
 def find_enclosure(context: SearchContext, origin: Endpoint, request: RouteRequest) -> set[int]:

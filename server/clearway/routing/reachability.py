@@ -79,16 +79,17 @@ def probe_approach(traversal: Traversal) -> Approach:
         record = edges[edge]
         main_edge_count += record["flags"] & EdgeFlag.MAIN_NETWORK != 0
 
+        edge_effects = rule_effects[record["rule"]]
         for entry in range(record["first_entry"], record["first_entry"] + record["entry_count"]):
-            onward_effects = rule_effects[entries[entry]["rule"]] | rule_effects[record["rule"]]
+            turn_effects = rule_effects[entries[entry]["rule"]]
             source = entries[entry]["from_edge"]
             source_effects = rule_effects[edges[source]["rule"]]
-            if (onward_effects | source_effects) & costing.forbidden_effects:
+            if (source_effects | turn_effects | edge_effects) & costing.forbidden_effects:
                 continue
             reaches_start |= has_edge(starts, source)
             if is_closed(costing.overrides, source, edges[source]["length_dm"]):
                 continue
-            if enters_access_only_area(source_effects, onward_effects):
+            if enters_access_only_area(source_effects, turn_effects, edge_effects):
                 next_layer.append(source)
             else:
                 queue.append(source)

@@ -24,7 +24,7 @@ from clearway.routing.graph_format import LANDMARK_COUNT, Records
 from clearway.routing.heap import Heap, pop_entry, push_entry
 from clearway.routing.kernels import inline_kernel, kernel
 from clearway.routing.labels import HEAP_RESERVE
-from clearway.routing.reachability import Approach, Traversal
+from clearway.routing.reachability import Approach, Traversal, has_edge
 
 UNREACHED_COST = 2**31 - 1
 MAX_COST = UNREACHED_COST - 1
@@ -86,12 +86,15 @@ def search_path(
         for index in range(record["first_turn"], record["first_turn"] + record["turn_count"]):
             turn = turns[index]
             target = turn["to_edge"]
-            effects = rule_effects[turn["rule"]] | rule_effects[edges[target]["rule"]]
-            if effects & forbidden_effects:
+            if edges[target]["turn_count"] == 0 and not has_edge(ends, target):
                 continue
-            cost = cost_at_end + get_turn_duration_ds(turn, effects)
+            turn_effects = rule_effects[turn["rule"]]
+            target_effects = rule_effects[edges[target]["rule"]]
+            if (turn_effects | target_effects) & forbidden_effects:
+                continue
+            cost = cost_at_end + get_turn_duration_ds(turn, turn_effects)
             cost += turn["hump_count"] * hump_penalty_ds
-            if enters_access_only_area(rule_effects[record["rule"]], effects):
+            if enters_access_only_area(rule_effects[record["rule"]], turn_effects, target_effects):
                 cost += ACCESS_PENALTY_DS
 
             label = labels[target]

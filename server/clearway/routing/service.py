@@ -11,7 +11,7 @@ from clearway.routing.exemptions import uses_exemption
 from clearway.routing.graph import Graph
 from clearway.routing.labels import acquire_workspace
 from clearway.routing.paths import SearchContext
-from clearway.routing.planner import Plan, plan_route
+from clearway.routing.planner import Plan, plan_route, plan_walk
 from clearway.routing.schemas import RouteComparison, RouteRequest
 from clearway.routing.traffic_overrides import Traffic, add_blocked_positions
 from clearway.routing.vehicle_rules import ALL_EXEMPTIONS, get_allowed_exemptions, get_rule_effects
@@ -26,12 +26,15 @@ def compare_routes(
     exempt_plan, non_exempt_plan = plan_both_routes(graph, traffic, request, local_time)
     exempt = non_exempt = describe_route(graph, request, exempt_plan, local_time)
     if non_exempt_plan is not exempt_plan:
-        profile = request.profile.model_copy(update={"use_exemptions": False})
-        public_request = request.model_copy(update={"profile": profile})
-        non_exempt = describe_route(graph, public_request, non_exempt_plan, local_time)
+        non_exempt = describe_route(graph, remove_exemptions(request), non_exempt_plan, local_time)
     return RouteComparison(
         exempt=exempt, non_exempt=non_exempt, time_saved_s=non_exempt.duration_s - exempt.duration_s
     )
+
+
+def remove_exemptions(request: RouteRequest) -> RouteRequest:
+    profile = request.profile.model_copy(update={"use_exemptions": False})
+    return request.model_copy(update={"profile": profile})
 
 
 def get_local_departure(request: RouteRequest, time_zone: ZoneInfo) -> datetime:
@@ -67,11 +70,11 @@ def plan_both_routes(
         # In patient mode an unused exemption still matters: it tightens the humpless allowance.
         if not request.patient_mode and not uses_exemption(exempt.path.steps):
             return exempt, exempt
-        public_costing = costing._replace(forbidden_effects=FORBIDDEN_TO_PUBLIC)
+        public_costing = create_costing(graph, traffic, remove_exemptions(request), local_time)
         try:
             non_exempt = plan_route(context._replace(costing=public_costing), request)
         except NoRouteError:
-            return exempt, exempt
+            return exempt, plan_walk(exempt) if uses_exemption(exempt.path.steps) else exempt
 
     is_better = exempt.duration_s < non_exempt.duration_s or (
         request.patient_mode and exempt.path.hump_count < non_exempt.path.hump_count

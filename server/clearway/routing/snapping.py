@@ -8,6 +8,7 @@ import heapq
 import math
 import re
 from collections.abc import Callable, Iterator
+from functools import partial
 from itertools import takewhile, tee
 
 from clearway.road_rules.roads import RoadClass
@@ -24,6 +25,7 @@ from clearway.routing.schemas import RouteDestination, RouteOrigin
 from clearway.routing.traffic_overrides import add_closure_snaps
 
 CARRIAGEWAY_HALF_WIDTH_DM = 80
+MAX_HARD_SHOULDER_DISTANCE_DM = 150
 ALLEY_HALF_WIDTH_DM = 30
 MAX_OWN_STREET_DISTANCE_DM = 1500
 
@@ -45,7 +47,9 @@ def rank_origins(graph: Graph, origin: RouteOrigin) -> Iterator[list[Snap]]:
         if not snap.flags & EdgeFlag.DUPLICATE
     )
     if origin.heading_deg is None:
-        return rank_points(snaps, lambda snap: get_road_penalty_dm(snap, is_address=False))
+        return rank_points(
+            snaps, lambda snap: get_road_penalty_dm(snap, MAX_HARD_SHOULDER_DISTANCE_DM)
+        )
 
     # Whole degrees and a rounded vector hide the differences between two libraries' sines.
     radians = math.radians(math.floor(origin.heading_deg + 0.5))
@@ -63,23 +67,25 @@ def rank_destinations(
         snaps = add_closure_snaps(graph, snaps, overrides)
     street_key = "" if destination.entrance else normalise_street(destination.street or "")
     is_address = bool(destination.street or destination.entrance)
+    motorway_radius_dm = 0 if is_address else CARRIAGEWAY_HALF_WIDTH_DM
 
     def is_own_street(snap: Snap) -> bool:
         texts = (snap.name, snap.number)
         return any(normalise_street(graph.get_text(text)) == street_key for text in texts if text)
 
-    def get_address_penalty_dm(snap: Snap) -> int:
+    def get_address_penalty_dm(street_distance_dm: int, snap: Snap) -> int:
         if is_own_street(snap):
             return NO_FRONTAGE_PENALTY_DM if snap.flags & EdgeFlag.TUNNEL else 0
-        penalty_dm = DRIVE_PENALTY_DM if is_drive(snap) else OTHER_STREET_PENALTY_DM
-        return penalty_dm + get_road_penalty_dm(snap, is_address=True)
+        may_be_own_drive = is_drive(snap) and snap.distance_dm < street_distance_dm
+        penalty_dm = DRIVE_PENALTY_DM if may_be_own_drive else OTHER_STREET_PENALTY_DM
+        return penalty_dm + get_road_penalty_dm(snap, motorway_radius_dm)
 
     if street_key:
         snaps, preview = tee(snaps)
         nearby = takewhile(lambda snap: snap.distance_dm <= MAX_OWN_STREET_DISTANCE_DM, preview)
-        if any(map(is_own_street, nearby)):
-            return rank_points(snaps, get_address_penalty_dm)
-    return rank_points(snaps, lambda snap: get_road_penalty_dm(snap, is_address))
+        if street := next(filter(is_own_street, nearby), None):
+            return rank_points(snaps, partial(get_address_penalty_dm, street.distance_dm))
+    return rank_points(snaps, lambda snap: get_road_penalty_dm(snap, motorway_radius_dm))
 
 
 def normalise_street(name: str) -> str:
@@ -92,13 +98,12 @@ def is_drive(snap: Snap) -> bool:
     return is_minor and snap.name == 0 and not snap.flags & EdgeFlag.ALLEY
 
 
-def get_road_penalty_dm(snap: Snap, is_address: bool) -> int:
-    """Penalise roads that buildings do not face. An incident on the road itself still finds it."""
+def get_road_penalty_dm(snap: Snap, motorway_radius_dm: int) -> int:
+    """Penalise roads that buildings do not face, but no motorway within `motorway_radius_dm`."""
     if snap.flags & EdgeFlag.TUNNEL:
         return NO_FRONTAGE_PENALTY_DM
     if snap.road_class == RoadClass.MOTORWAY:
-        is_on_road = snap.distance_dm <= CARRIAGEWAY_HALF_WIDTH_DM and not is_address
-        return 0 if is_on_road else NO_FRONTAGE_PENALTY_DM
+        return 0 if snap.distance_dm < motorway_radius_dm else NO_FRONTAGE_PENALTY_DM
     if snap.flags & EdgeFlag.DETACHED:
         return DETACHED_PENALTY_DM
     if snap.flags & EdgeFlag.ALLEY and snap.distance_dm > ALLEY_HALF_WIDTH_DM:

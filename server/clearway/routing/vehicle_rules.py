@@ -13,6 +13,7 @@ from clearway.road_rules.hours import MINUTES_PER_DAY
 from clearway.road_rules.restrictions import (
     EXEMPTION_KIND_BY_EFFECT,
     Dimension,
+    Effect,
     Period,
     Restriction,
 )
@@ -25,13 +26,14 @@ ALL_EXEMPTIONS = sum(EXEMPTION_KIND_BY_EFFECT)
 CACHED_VEHICLE_COUNT = 256
 
 
-class VehicleSize(NamedTuple):
+class Vehicle(NamedTuple):
     vehicle_class: VehicleClass
     width_cm: int
     """Includes the margin."""
     height_cm: int
     length_cm: int
     weight_kg: int
+    allowed_exemptions: int
 
 
 def get_allowed_exemptions(profile: VehicleSpecification) -> int:
@@ -44,12 +46,13 @@ def get_rule_effects(
     tables: GraphTables, profile: VehicleSpecification, local_time: datetime
 ) -> NDArray[np.uint8]:
     """Return the `Effect` bits that each rule of `tables` has on `profile` at `local_time`."""
-    vehicle = VehicleSize(
+    vehicle = Vehicle(
         profile.vehicle_class,
         width_cm=math.floor(profile.width_m * 100 + 0.5) + WIDTH_MARGIN_CM,
         height_cm=math.floor(profile.height_m * 100 + 0.5),
         length_cm=math.floor(profile.length_m * 100 + 0.5),
         weight_kg=math.floor(profile.weight_t * 1000 + 0.5),
+        allowed_exemptions=get_allowed_exemptions(profile),
     )
     minute = local_time.hour * 60 + local_time.minute
     return evaluate_rules(tables, vehicle, local_time.date(), minute)
@@ -57,7 +60,7 @@ def get_rule_effects(
 
 @lru_cache(maxsize=CACHED_VEHICLE_COUNT)
 def evaluate_rules(
-    tables: GraphTables, vehicle: VehicleSize, day: date, minute: int
+    tables: GraphTables, vehicle: Vehicle, day: date, minute: int
 ) -> NDArray[np.uint8]:
     size_by_dimension = {
         Dimension.WIDTH_CM: vehicle.width_cm,
@@ -75,12 +78,22 @@ def evaluate_rules(
             and not is_within(restriction.except_during, day, minute)
         )
 
-    effects = [int(item.effect) if is_in_force(item) else 0 for item in tables.restrictions]
+    effects = [
+        select_effect(item.effect, vehicle.allowed_exemptions) if is_in_force(item) else 0
+        for item in tables.restrictions
+    ]
     rule_effects = bytearray(len(tables.rules))
     for rule, restrictions in enumerate(tables.rules):
         for restriction in restrictions:
             rule_effects[rule] |= effects[restriction]
     return np.frombuffer(rule_effects, np.uint8)
+
+
+def select_effect(effect: Effect, allowed_exemptions: int) -> int:
+    """Choose between ACCESS_ONLY and the exemption that `effect` may offer in its place."""
+    if Effect.ACCESS_ONLY not in effect:
+        return int(effect)
+    return int(effect) & allowed_exemptions or int(Effect.ACCESS_ONLY)
 
 
 def is_within(periods: Iterable[Period], day: date, minute: int) -> bool:

@@ -15,6 +15,7 @@ from tests.routing.scenarios import parse_tags
 
 MONDAY_MORNING = datetime.fromisoformat("2027-01-11T08:30Z")
 OPEN = Effect(0)
+FILTER_EXEMPTION = {"use_exemptions": True, "exemption_kinds": ["ltnFilter"]}
 
 
 def get_effects(passage, **profile_changes):
@@ -50,6 +51,7 @@ WAY_CASES = {
         "maxheight=default",
         "maxheight=2.8",
         "maxwidth=2.6",
+        "maxweight=7,500 kg",
         "maxheight:signed=no",
         "maxheight:backward=2",
         "hgv=no",
@@ -61,6 +63,8 @@ WAY_CASES = {
         "access=no, psv=designated",
         "vehicle:forward=no, bus=yes",
         "access=psv",
+        "vehicle=no, bus=local",
+        "access=no, psv=bus",
         "highway=busway",
         "highway=service, service=bus",
         "highway=pedestrian, bus=yes",
@@ -88,6 +92,7 @@ WAY_CASES = {
     Effect.ACCESS_ONLY: [
         "access=private",
         "motor_vehicle=destination",
+        "access=private, emergency=yes",
         "access=customers",
         "access=delivery;destination",
         "access=no, motor_vehicle=delivery",
@@ -121,6 +126,10 @@ WAY_CASES = {
         "maxweightrating=3.5",
         "maxweight:hgv=3.5",
         "maxaxleload=2",
+        "maxgcweightrating:hgv=3.5",
+        "max_height=2",
+        "maxheight:inch=8'3",
+        "maxheight=2, maxheight:conditional=none @ destination",
         "maxheight=4, maxheight:physical=2.5",
         "maxheight=below_default",
         "maxwidth=narrow",
@@ -147,6 +156,7 @@ CONTRAFLOW_CASES = {
         "oneway=yes, busway=opposite_lane",
         "oneway=yes, busway:right=opposite_lane",
         "oneway=yes, psv=opposite_lane",
+        "oneway=yes, lanes:psv:backward=1",
     ],
     Effect.CLOSED: [
         "junction=roundabout",
@@ -168,6 +178,8 @@ NODE_CASES = {
         "barrier=height_restrictor, maxheight=3",
         "barrier=sally_port, motor_vehicle=yes",
         "barrier=lift_gate, access=yes",
+        "cycleway=asl, width=2",
+        "highway=crossing, access=no",
     ],
     Effect.ACCESS_ONLY: [
         "barrier=gate",
@@ -196,6 +208,11 @@ NODE_CASES = {
         "barrier=planter",
         "barrier=chain",
         "barrier=artwork",
+        "bollard=fixed",
+        "barrier=fence, access=private",
+        "barrier=motorcycle_barrier, access=yes",
+        "barrier=entrance, width=2",
+        "barrier=planter, emergency=yes, width=1.5",
         "barrier=gate, locked=yes, emergency=yes",
         "barrier=gate, access=no",
         "barrier=gate, motor_vehicle=no",
@@ -224,6 +241,18 @@ def test_effect_of_node_tags(tags, expected):
 
 def test_unparsed_limit_admits_a_car():
     assert get_effects(get_street_passage("maxheight=low"), vehicle_class="car") == OPEN
+
+
+def test_filter_exemption_opens_a_private_emergency_road():
+    passage = get_street_passage("access=private, emergency=yes")
+
+    assert get_effects(passage, **FILTER_EXEMPTION) == Effect.EMERGENCY_ACCESS
+
+
+def test_filter_exemption_does_not_open_a_gate_to_through_routes():
+    passage = get_node_passage(parse_tags("barrier=gate, access=private, emergency=yes"))
+
+    assert get_effects(passage, **FILTER_EXEMPTION) == Effect.ACCESS_ONLY
 
 
 def test_goods_vehicle_ban_excludes_a_heavy_vehicle():

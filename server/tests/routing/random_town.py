@@ -20,6 +20,7 @@ WAY_TAGS = [""] * 25 + [
     "motor_vehicle=no, bus=yes",
     "motor_vehicle=no",
     "access=private",
+    "motor_vehicle=destination, bus=yes",
     "maxheight=2.9",
     "maxwidth=2.3",
     "traffic_calming=hump",

@@ -53,7 +53,7 @@ def find_cost_by_dijkstra(graph, costing, start_edge, end_edge):
             turn_cost = int(turn["duration_ds"]) + int(turn["hump_count"]) * costing.hump_penalty_ds
             if effects & Effect.RESTRICTED_TURN:
                 turn_cost += RESTRICTED_TURN_DELAY_DS
-            if effects & ~edge_effects[edge] & Effect.ACCESS_ONLY:
+            if (rule_effects[turn["rule"]] | (effects & ~edge_effects[edge])) & Effect.ACCESS_ONLY:
                 turn_cost += ACCESS_PENALTY_DS
             if not effects & costing.forbidden_effects:
                 heapq.heappush(heap, (cost + turn_cost, int(turn["to_edge"])))

@@ -81,7 +81,11 @@ export function getTurnDelayDs(turnEffects: number): number {
   return turnEffects & RESTRICTED_TURN ? RESTRICTED_TURN_DELAY_DS : 0;
 }
 
-/** `onwardEffects` are those of a turn and of the edge that it leads onto. */
-export function entersAccessOnlyArea(fromEffects: number, onwardEffects: number): boolean {
-  return (onwardEffects & ACCESS_ONLY) !== 0 && (fromEffects & ACCESS_ONLY) === 0;
+/** The parameters are the effects of a turn and of the edges that it joins. */
+export function entersAccessOnlyArea(
+  fromEffects: number,
+  turnEffects: number,
+  toEffects: number,
+): boolean {
+  return ((turnEffects | (toEffects & ~fromEffects)) & ACCESS_ONLY) !== 0;
 }

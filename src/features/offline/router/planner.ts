@@ -2,9 +2,10 @@
 
 import type { RouteRequest } from '../../../shared/api/generated';
 import { RouteError } from '../../routing/routeError';
+import { getItemAt } from '../../routing/sortedArrays';
 import { admitsVehicle } from './costs';
 import { roundHalfUp } from './geometry';
-import { DS_PER_S, EdgeFlag } from './graphFormat';
+import { DS_PER_S, EdgeFlag, Effect } from './graphFormat';
 import type { Labels } from './labels';
 import { PathSearch, type Path, type SearchContext, type Start } from './paths';
 import type { Snap } from './projection';
@@ -15,6 +16,7 @@ import { NO_OVERRIDES } from './trafficOverrides';
 const HUMP_PENALTY_DS = 250;
 const HUMPLESS_ALLOWANCE_PERCENT = 20;
 const WALKING_SPEED_DM_PER_S = 14;
+const MAX_POSITION_ERROR_DM = 400;
 
 const U_TURN_LEAD_DM = 300;
 const SHORT_LEAD_PENALTY_DS_PER_DM = 1;
@@ -29,6 +31,7 @@ export interface Endpoint {
 
 export interface Plan {
   path: Path;
+  origin: Endpoint;
   destination: Endpoint;
   durationS: number;
 }
@@ -54,7 +57,7 @@ export async function planRoute(context: SearchContext, request: RouteRequest): 
     const fastest = await search.findPath();
     if (fastest) {
       const path = request.patientMode ? await avoidHumps(search, fastest) : fastest;
-      return { path, destination, durationS: getDurationS(path, origin, destination) };
+      return { path, origin, destination, durationS: getDurationS(path, origin, destination) };
     }
     if (!search.landmarkSearch) {
       search.approach.layerByEdge.forEach((_layer, edge) => cutOffEdges.add(edge));
@@ -66,6 +69,28 @@ export async function planRoute(context: SearchContext, request: RouteRequest): 
     }
   }
   throw new RouteError('noRoute');
+}
+
+/** Returns a plan that leaves the vehicle at the start of `path`, and covers it all on foot. */
+export function planWalk({ path, origin, destination }: Plan): Plan {
+  const span = getItemAt(path.spans, 0);
+  const step = getItemAt(path.steps, 0);
+  const totals = { distanceDm: 0, durationDs: 0, humpCount: 0 };
+  const standstill: Path = {
+    ...totals,
+    cost: 0,
+    spans: [{ ...span, endDm: span.startDm }],
+    steps: [{ ...step, road: { ...step.road, effects: 0 }, end: { ...step.end, ...totals } }],
+  };
+  const walkDm = path.distanceDm + destination.shortfallDm;
+  const snap = origin.snaps.find(({ edge }) => edge === span.edge) ?? origin.snaps[0];
+  const end: Endpoint = { snaps: [{ ...snap, distanceDm: walkDm }], shortfallDm: walkDm };
+  return {
+    path: standstill,
+    origin,
+    destination: end,
+    durationS: getDurationS(standstill, origin, end),
+  };
 }
 
 /** A shortfall counts at walking pace, or a route that stops short would look faster. */
@@ -111,16 +136,26 @@ function selectOrigin(context: SearchContext, request: RouteRequest): Endpoint {
     return origin;
   }
   const [destinationSnaps] = rankDestinations(context.graph, request.destination, NO_OVERRIDES);
-  if (destinationSnaps?.some(snap => enclosure.has(snap.edge))) {
-    return origin;
-  }
-  // The vehicle got in, so the crew knows a way out that the map does not, such as a key.
-  for (const point of origins) {
-    if (!enclosure.has(point.snaps[0].edge) && findEnclosure(context, point, request).size === 0) {
-      return point;
+  if (!destinationSnaps?.some(snap => enclosure.has(snap.edge))) {
+    // The vehicle got in, so the crew knows a way out that the map does not, such as a key.
+    for (const point of origins) {
+      if (
+        !enclosure.has(point.snaps[0].edge) &&
+        findEnclosure(context, point, request).size === 0
+      ) {
+        return point;
+      }
     }
   }
+  if (origin.shortfallDm > MAX_POSITION_ERROR_DM && isOnClosedRoad(context, request)) {
+    throw new RouteError('noRoute');
+  }
   return origin;
+}
+
+function isOnClosedRoad({ graph, costing }: SearchContext, request: RouteRequest): boolean {
+  const [snaps = []] = rankOrigins(graph, request.origin);
+  return snaps.every(({ rule }) => costing.ruleEffects[rule]! & Effect.CLOSED);
 }
 
 /** Returns the edges that `origin` leads to, closures aside, or none if it joins the network. */

@@ -54,14 +54,16 @@ export function probeApproach(traversal: Traversal): Approach {
         approach.isOpen = true;
         continue;
       }
-      const onwardEffects = ruleEffects[entryRules[entry]!]! | edgeEffects;
+      const turnEffects = ruleEffects[entryRules[entry]!]!;
       const sourceEffects = ruleEffects[graph.getEdge(source).rule]!;
-      if ((onwardEffects | sourceEffects) & forbiddenEffects) {
+      if ((sourceEffects | turnEffects | edgeEffects) & forbiddenEffects) {
         continue;
       }
       approach.isOpen ||= startEdges.has(source);
       if (!isClosed(traversal, source)) {
-        (entersAccessOnlyArea(sourceEffects, onwardEffects) ? nextLayer : queue).push(source);
+        (entersAccessOnlyArea(sourceEffects, turnEffects, edgeEffects) ? nextLayer : queue).push(
+          source,
+        );
       }
     }
   }

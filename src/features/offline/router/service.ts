@@ -13,7 +13,7 @@ import { usesExemption } from './exemptions';
 import type { Graph } from './Graph';
 import { Effect } from './graphFormat';
 import type { SearchContext, YieldControl } from './paths';
-import { planRoute, type Plan } from './planner';
+import { planRoute, planWalk, type Plan } from './planner';
 import { blockPosition, groupByEdge, isClosure } from './trafficOverrides';
 import { ALL_EXEMPTIONS, getAllowedExemptions, getRuleEffects } from './vehicleRules';
 
@@ -65,7 +65,12 @@ export async function planBothRoutes(
     return [exempt, exempt];
   }
 
-  const nonExempt = (await planPublicRoute(context, request)) ?? exempt;
+  const publicRequest = { ...request, profile: { ...request.profile, useExemptions: false } };
+  const publicCosting = createCosting(router, publicRequest, departure);
+  const nonExempt = await findRoute({ ...context, costing: publicCosting }, request);
+  if (!nonExempt) {
+    return [exempt, isExempt ? planWalk(exempt) : exempt];
+  }
   const isBetter =
     exempt.durationS < nonExempt.durationS ||
     (request.patientMode && exempt.path.humpCount < nonExempt.path.humpCount);
@@ -89,13 +94,9 @@ function createCosting(
   };
 }
 
-async function planPublicRoute(
-  context: SearchContext,
-  request: RouteRequest,
-): Promise<Plan | null> {
-  const costing = { ...context.costing, forbiddenEffects: FORBIDDEN_TO_PUBLIC };
+async function findRoute(context: SearchContext, request: RouteRequest): Promise<Plan | null> {
   try {
-    return await planRoute({ ...context, costing }, request);
+    return await planRoute(context, request);
   } catch (error) {
     if (error instanceof RouteError) {
       return null;

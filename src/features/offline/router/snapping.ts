@@ -20,6 +20,7 @@ import {
 import { addClosureSnaps } from './trafficOverrides';
 
 const CARRIAGEWAY_HALF_WIDTH_DM = 80;
+const MAX_HARD_SHOULDER_DISTANCE_DM = 150;
 const ALLEY_HALF_WIDTH_DM = 30;
 const MAX_OWN_STREET_DISTANCE_DM = 1500;
 
@@ -43,7 +44,9 @@ interface ScoredSnap {
 export function rankOrigins(graph: Graph, origin: RouteOrigin): Iterable<SnapGroup> {
   const { headingDeg } = origin;
   return rankPoints(skipDuplicates(iterateSnaps(graph, origin)), snap =>
-    headingDeg == null ? getRoadPenaltyDm(snap, false) : getHeadingPenaltyDm(snap, headingDeg),
+    headingDeg == null
+      ? getRoadPenaltyDm(snap, MAX_HARD_SHOULDER_DISTANCE_DM)
+      : getHeadingPenaltyDm(snap, headingDeg),
   );
 }
 
@@ -56,11 +59,12 @@ export function rankDestinations(
   const { street, entrance } = destination;
   const snaps = addClosureSnaps(graph, iterateSnaps(graph, entrance ?? destination), overrides);
   const streetKey = entrance ? '' : normaliseStreet(street ?? '');
-  if (streetKey && isStreetNearby(iterateSnaps(graph, destination), streetKey)) {
-    return rankPoints(snaps, snap => getAddressPenaltyDm(snap, streetKey));
+  const streetSnap = streetKey && findStreetNearby(iterateSnaps(graph, destination), streetKey);
+  if (streetSnap) {
+    return rankPoints(snaps, snap => getAddressPenaltyDm(snap, streetKey, streetSnap.distanceDm));
   }
-  const isAddress = Boolean(street || entrance);
-  return rankPoints(snaps, snap => getRoadPenaltyDm(snap, isAddress));
+  const motorwayRadiusDm = street || entrance ? 0 : CARRIAGEWAY_HALF_WIDTH_DM;
+  return rankPoints(snaps, snap => getRoadPenaltyDm(snap, motorwayRadiusDm));
 }
 
 function* skipDuplicates(snaps: Iterable<Snap>): Iterable<Snap> {
@@ -83,38 +87,41 @@ function isOnStreet({ name, number }: Snap, streetKey: string): boolean {
   return normaliseStreet(name) === streetKey || normaliseStreet(number) === streetKey;
 }
 
-function isStreetNearby(snaps: Iterable<Snap>, streetKey: string): boolean {
+function findStreetNearby(snaps: Iterable<Snap>, streetKey: string): Snap | undefined {
   for (const snap of snaps) {
     if (snap.distanceDm > MAX_OWN_STREET_DISTANCE_DM) {
       break;
     }
     if (isOnStreet(snap, streetKey)) {
-      return true;
+      return snap;
     }
   }
-  return false;
+  return undefined;
 }
 
-function getAddressPenaltyDm(snap: Snap, streetKey: string): number {
+function getAddressPenaltyDm(snap: Snap, streetKey: string, streetDistanceDm: number): number {
   if (isOnStreet(snap, streetKey)) {
     return snap.flags & EdgeFlag.TUNNEL ? NO_FRONTAGE_PENALTY_DM : 0;
   }
-  const penaltyDm = isDrive(snap) ? DRIVE_PENALTY_DM : OTHER_STREET_PENALTY_DM;
-  return penaltyDm + getRoadPenaltyDm(snap, true);
+  const mayBeOwnDrive = isDrive(snap) && snap.distanceDm < streetDistanceDm;
+  const penaltyDm = mayBeOwnDrive ? DRIVE_PENALTY_DM : OTHER_STREET_PENALTY_DM;
+  return penaltyDm + getRoadPenaltyDm(snap, 0);
 }
 
 function isDrive({ roadClass, name, flags }: Snap): boolean {
   return roadClass <= RoadClass.SERVICE && !name && !(flags & EdgeFlag.ALLEY);
 }
 
-/** Penalises roads that buildings do not face. An incident on the road itself still finds it. */
-function getRoadPenaltyDm({ flags, roadClass, distanceDm }: Snap, isAddress: boolean): number {
+/** Penalises roads that buildings do not face, but no motorway within `motorwayRadiusDm`. */
+function getRoadPenaltyDm(
+  { flags, roadClass, distanceDm }: Snap,
+  motorwayRadiusDm: number,
+): number {
   if (flags & EdgeFlag.TUNNEL) {
     return NO_FRONTAGE_PENALTY_DM;
   }
   if (roadClass === RoadClass.MOTORWAY) {
-    const isOnRoad = distanceDm <= CARRIAGEWAY_HALF_WIDTH_DM && !isAddress;
-    return isOnRoad ? 0 : NO_FRONTAGE_PENALTY_DM;
+    return distanceDm < motorwayRadiusDm ? 0 : NO_FRONTAGE_PENALTY_DM;
   }
   if (flags & EdgeFlag.DETACHED) {
     return DETACHED_PENALTY_DM;

@@ -33,7 +33,7 @@ export const ALL_EXEMPTIONS = combineEffects(EXEMPTIONS);
 const formatsByTimeZone = new BoundedCache(
   1,
   (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', {
+    new Intl.DateTimeFormat('en-GB', {
       timeZone,
       hourCycle: 'h23',
       year: 'numeric',
@@ -74,10 +74,21 @@ export function getRuleEffects(
     (restriction.during.length === 0 || restriction.during.some(isCurrent)) &&
     !restriction.except_during.some(isCurrent);
 
-  const effects = tables.restrictions.map(item => (isInForce(item) ? item.effect : 0));
+  const allowedExemptions = getAllowedExemptions(profile);
+  const effects = tables.restrictions.map(item =>
+    isInForce(item) ? selectEffect(item.effect, allowedExemptions) : 0,
+  );
   return Uint8Array.from(tables.rules, restrictions =>
     restrictions.reduce((ruleEffects, restriction) => ruleEffects | effects[restriction]!, 0),
   );
+}
+
+/** Chooses between ACCESS_ONLY and the exemption that `effect` may offer in its place. */
+function selectEffect(effect: number, allowedExemptions: number): number {
+  if (!(effect & Effect.ACCESS_ONLY)) {
+    return effect;
+  }
+  return effect & allowedExemptions || Effect.ACCESS_ONLY;
 }
 
 /** Returns a date whose UTC fields show the clock in `timeZone`, whatever the phone's own zone. */
