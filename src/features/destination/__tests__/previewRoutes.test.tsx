@@ -10,7 +10,7 @@ import {
 } from '../../../../dev/testing/destinationPreview';
 import { queryShapeProps } from '../../../../dev/testing/FakeMapView';
 import { createErrorReply } from '../../../../dev/testing/InMemoryServer';
-import { createRoute } from '../../../../dev/testing/routes';
+import { createRoute, getTestPosition } from '../../../../dev/testing/routes';
 import {
   advanceTime,
   getScreenName,
@@ -91,6 +91,7 @@ describe('the comparison', () => {
 
   test.each([
     ['Route includes speed humps', { patientMode: true, humpCount: 2 }],
+    ['Route starts 110 yd from you', { originLat: getTestPosition([0, -100]).lat }],
     ['Last 110 yd on foot', { walkDistanceM: 100 }],
     ['Offline route, worked out on this phone', { computedOffline: true }],
   ])('notes "%s"', async (expectedText, routeFields) => {
