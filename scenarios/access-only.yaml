@@ -34,6 +34,18 @@
       profile: { weightT: 14 }
       expected: { nodes: sacdbt }
 
+- name: weight limit except for access, past an unrestricted side street
+  map: |2
+    s---a---b---t
+        |   |
+        c---d
+  ways: { sa: hgv=destination, ab: hgv=destination, bt: hgv=destination, acdb }
+  cases:
+    - name: a trip within it stays on it
+      trip: s t
+      profile: { weightT: 14 }
+      expected: { nodes: sabt }
+
 - name: street for buses and access
   map: |2
     s---a-1-b---t
