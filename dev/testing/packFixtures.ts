@@ -8,7 +8,8 @@ import type { RouteComparison, Router } from '../../src/features/offline/router/
 import type { RouteRequest, TrafficStretch } from '../../src/shared/api/generated';
 import { getServices } from '../../src/shared/services/services';
 import { createRegion, useRegionStore } from '../../src/store/regionStore';
-import { FIXTURE_DIRECTORY } from './buildPackFixtures';
+
+const FIXTURE_DIRECTORY = String(process.env.PACK_FIXTURE_DIRECTORY);
 
 /** The maps that have places as well as roads. */
 export const IMPORTED_MAP_NAMES = process.env.OSM_EXTRACT_DIRECTORY

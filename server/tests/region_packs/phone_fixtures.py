@@ -85,16 +85,15 @@ class FixtureWriter:
         closed_trip = create_route_case(source.graph, body, [closure])
         self.write_json(f"corridor-{data_version}", {"open": open_trip, "closed": closed_trip})
 
-    def write_imported_map(self, name, source, osm_path, trip_count):
+    def write_map(self, name, osm_path, trip_count):
+        map_version = import_map(self.settings, osm_path).map_version
+        source = load_pack_source(self.session, self.settings, map_version)
         self.write_pack(name, source)
         self.write_json(f"{name}-routes", create_random_cases(source.graph, trip_count))
         place_cases = create_place_cases(self.session, osm_path, trip_count // 10)
         self.write_json(f"{name}-places", place_cases)
-
-    def write_map(self, name, osm_path, trip_count):
-        map_version = import_map(self.settings, osm_path).map_version
-        source = load_pack_source(self.session, self.settings, map_version)
-        self.write_imported_map(name, source, osm_path, trip_count)
+        # A search changes the query planner's settings for the rest of its transaction.
+        self.session.commit()
 
 
 def describe_case(scenario, case):
@@ -109,7 +108,6 @@ def describe_case(scenario, case):
 
 
 def write_fixtures(output_directory):
-    output_directory.mkdir(parents=True, exist_ok=True)
     with create_temporary_storage("fixtures") as settings, open_session(settings) as session:
         writer = FixtureWriter(settings, session, output_directory)
         town_path = write_town(create_town(), settings.data_directory / "town.osm")
