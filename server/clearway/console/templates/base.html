@@ -5,7 +5,7 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>{% block title %}{% endblock %} · Clearway</title>
   <link rel="icon" href="/console/static/favicon.svg">
-  {% for name in ["fonts", "layout", "components", "tables", "forms"] %}
+  {% for name in ["fonts", "base", "layout", "sidebar", "components", "tables", "forms"] %}
   <link rel="stylesheet" href="/console/static/{{ name }}.css?v={{ release }}">
   {% endfor %}
   <script type="module" src="/console/static/console.js?v={{ release }}"></script>
