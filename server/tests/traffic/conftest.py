@@ -41,11 +41,6 @@ def osm_map(import_osm):
 
 
 @pytest.fixture
-def member_client(create_client, create_auth_headers, create_user, organisation):
-    return create_client(headers=create_auth_headers(create_user(organisation=organisation)))
-
-
-@pytest.fixture
 def compute_route(osm_map, member_client):
     def compute(origin="w", destination="e", client=member_client, avoid_traffic=False):
         body = {

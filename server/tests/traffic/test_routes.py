@@ -107,3 +107,14 @@ def test_import_does_not_reopen_a_closure(submit_entry, import_speeds, is_detour
     import_speeds("{a},{m},25\n{m},{b},25")
 
     assert is_detoured(avoid_traffic=True)
+
+
+def test_closure_applies_to_nearest_hospitals(submit_entry, osm_map, import_osm, member_client):
+    osm_map.add_square((400, 20), {"amenity": "hospital", "emergency": "yes", "name": "Infirmary"})
+    import_osm(osm_map)
+    submit_entry()
+
+    body = {"origin": osm_map.get_position("w")}
+    [hospital] = member_client.post("/places/nearest-hospitals", json=body).json()["hospitals"]
+
+    assert hospital["distanceM"] == pytest.approx(700, abs=10)
