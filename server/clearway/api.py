@@ -13,6 +13,7 @@ from clearway.map_features.router import router as map_features_router
 from clearway.map_styles.router import router as map_styles_router
 from clearway.places.router import router as places_router
 from clearway.regions.router import router as regions_router
+from clearway.request_limits import HEALTH_PATH
 from clearway.routing.router import router as routing_router
 from clearway.saved_places.router import router as saved_places_router
 from clearway.schemas import ErrorResponse
@@ -50,7 +51,7 @@ for domain_router in (
 
 
 @api_router.api_route(
-    "/health", methods=["GET", "HEAD"], status_code=HTTPStatus.NO_CONTENT, include_in_schema=False
+    HEALTH_PATH, methods=["GET", "HEAD"], status_code=HTTPStatus.NO_CONTENT, include_in_schema=False
 )
 async def check_health() -> None:
     """Answer load balancers and the app's reachability probe."""

@@ -11,7 +11,7 @@ from contextlib import suppress
 from dataclasses import dataclass
 from http import HTTPStatus
 from itertools import islice
-from typing import Annotated, Generic, TypeVar
+from typing import Generic, TypeVar
 
 from pydantic import BaseModel, BeforeValidator, ValidationError
 from pydantic_core import ErrorDetails
@@ -35,7 +35,6 @@ def normalise_decimal(value: object) -> object:
 
 # For quantities below 1,000, where a comma cannot be a thousands separator.
 DECIMAL_COMMA = BeforeValidator(normalise_decimal)
-CsvDecimal = Annotated[float, DECIMAL_COMMA]
 
 
 class InvalidCsvError(ClearwayError):

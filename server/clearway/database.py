@@ -4,8 +4,10 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
 from enum import StrEnum
+from select import POLLIN, poll
 from typing import Any
 
+import psycopg
 from sqlalchemy import (
     URL,
     Connection,
@@ -16,11 +18,12 @@ from sqlalchemy import (
     Select,
     Text,
     create_engine,
+    event,
     func,
     make_url,
     select,
 )
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
@@ -70,18 +73,47 @@ def get_sqlalchemy_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def check_connection_is_open(connection: psycopg.Connection, *_: object) -> None:
+    """Detect a connection that the server has closed, without the round trip of a ping.
+
+    The socket of an idle connection is readable only if it holds a fatal error or its end.
+    """
+    poller = poll()
+    poller.register(connection.fileno(), POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("The server has closed the connection")
+
+
 def create_database_engine(database_url: str) -> Engine:
     """Create an engine whose pool replaces the connections that a database restart has closed."""
-    return create_engine(
+    engine = create_engine(
         get_sqlalchemy_url(database_url),
-        pool_pre_ping=True,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_S,
+        # The connection used last has its statements prepared and its caches filled.
+        pool_use_lifo=True,
         # Parameters hold coordinates and search text, which must not reach a log.
         hide_parameters=True,
         connect_args=CONNECTION_OPTIONS,
     )
+    event.listen(engine, "checkout", check_connection_is_open)
+    return engine
+
+
+def configure_connections(engine: Engine, **parameters: str) -> None:
+    """Set PostgreSQL's run-time `parameters` on each connection that `engine` opens."""
+
+    @event.listens_for(engine, "connect")
+    def set_parameters(connection: psycopg.Connection, _record: object) -> None:
+        for name, value in parameters.items():
+            connection.execute("SELECT set_config(%s, %s, false)", [name, value])
+        connection.commit()
+
+
+def summarise_database_error(error: Exception) -> str:
+    """Return the first line. The others hold the statement, and can quote a row's values."""
+    return str(error).partition("\n")[0]
 
 
 def connect_with_autocommit(engine: Engine) -> Connection:

@@ -3,8 +3,8 @@
 from collections.abc import Callable, Iterator
 from typing import Annotated, TypeVar
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import Depends
-from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session
@@ -19,8 +19,11 @@ from clearway.settings import Settings
 # on. The reserved connections are only borrowed within one thread call, so they always return.
 RESERVED_CONNECTION_COUNT = 4
 MAX_CONCURRENT_SESSIONS = POOL_SIZE - RESERVED_CONNECTION_COUNT
+MAX_CONCURRENT_TRANSACTIONS = 6
 
 ResultT = TypeVar("ResultT")
+
+transaction_limiter = CapacityLimiter(MAX_CONCURRENT_TRANSACTIONS)
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
@@ -53,15 +56,15 @@ def get_database_session(connection: HTTPConnection) -> Iterator[Session]:
 async def run_in_transaction(engine: Engine, operation: Callable[[Session], ResultT]) -> ResultT:
     """Run and commit `operation` on a thread.
 
-    An endpoint that waits for SMTP or an identity provider uses this instead of `DatabaseSession`,
-    so that a slow peer cannot occupy the sessions that routing needs.
+    This takes one switch of thread, where an endpoint with `DatabaseSession` takes four, and holds
+    no connection while the endpoint waits for SMTP or an identity provider.
     """
 
     def run_operation() -> ResultT:
         with Session(engine, expire_on_commit=False) as session, session.begin():
             return operation(session)
 
-    return await run_in_threadpool(run_operation)
+    return await to_thread.run_sync(run_operation, limiter=transaction_limiter)
 
 
 AppSettings = Annotated[Settings, Depends(get_settings)]

@@ -8,14 +8,11 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
-from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY, RequestBodyLimitMiddleware
-from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from clearway.console.error_pages import render_error_page
-from clearway.database import DATABASE_UNAVAILABLE_ERRORS
+from clearway.database import DATABASE_UNAVAILABLE_ERRORS, summarise_database_error
 from clearway.errors import (
     ClearwayError,
-    ContentTooLargeError,
     DatabaseUnavailableError,
     InternalError,
     InvalidRequestError,
@@ -45,31 +42,6 @@ def create_error_response(request: Request, error: ClearwayError) -> Response:
     return create_response(request, error.status_code, error.to_response().error, error.headers)
 
 
-class BodyLimitMiddleware:
-    """Starlette's body limit, which answers in plain text, with our error body instead.
-
-    A route can raise the limit with its own `max_body_size`.
-    """
-
-    def __init__(self, app: ASGIApp, max_body_size: int) -> None:
-        self._app = RequestBodyLimitMiddleware(app, max_body_size)
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        is_replaced = False
-
-        async def send_or_replace(message: Message) -> None:
-            nonlocal is_replaced
-            if message.get("status") == ContentTooLargeError.status_code:
-                is_replaced = True
-                limit = scope[MAX_BODY_SIZE_SCOPE_KEY]
-                error = ContentTooLargeError(f"The request body is limited to {limit} bytes")
-                await create_error_response(Request(scope), error)(scope, receive, send)
-            elif not is_replaced:
-                await send(message)
-
-        await self._app(scope, receive, send_or_replace)
-
-
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ClearwayError)
     async def handle_clearway_error(request: Request, error: ClearwayError) -> Response:
@@ -91,9 +63,8 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(request, InternalError("The server's log has the traceback"))
 
     async def handle_database_error(request: Request, error: Exception) -> Response:
-        logger.error("Database unavailable: %s", error)
-        message = "PostgreSQL is unreachable or overloaded; retry the request"
-        return create_error_response(request, DatabaseUnavailableError(message))
+        logger.error("Database unavailable: %s", summarise_database_error(error))
+        return create_error_response(request, DatabaseUnavailableError())
 
     for error_type in DATABASE_UNAVAILABLE_ERRORS:
         app.add_exception_handler(error_type, handle_database_error)

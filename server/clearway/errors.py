@@ -35,10 +35,8 @@ class DatabaseUnavailableError(ClearwayError):
     code = "database_unavailable"
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
 
-
-class ContentTooLargeError(ClearwayError):
-    code = "content_too_large"
-    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+    def __init__(self) -> None:
+        super().__init__("PostgreSQL is unreachable or overloaded; retry the request")
 
 
 class InternalError(ClearwayError):

@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn clearway.main:app`."""
 
+import gc
 import sys
 
 from pydantic import ValidationError
@@ -25,3 +26,5 @@ def load_settings() -> Settings:
 
 settings = load_settings()
 app = create_app(settings, SmtpMailSender(settings), UnavailablePurchaseVerifier())
+# Otherwise each full collection scans every imported module, pausing all requests meanwhile.
+gc.freeze()

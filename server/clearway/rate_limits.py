@@ -22,6 +22,9 @@ COUNT_REQUEST_SQL = """
     RETURNING request_count, expires_at - now() AS retry_after
 """
 COUNT_REQUEST_STATEMENT = text(COUNT_REQUEST_SQL.format(condition="true"))
+REFUND_REQUEST_STATEMENT = text(
+    "UPDATE rate_limit_counters SET request_count = request_count - 1 WHERE key = :counter_key"
+)
 
 
 class RateLimitedError(ClearwayError):
@@ -53,3 +56,9 @@ def enforce_rate_limit(engine: Engine, limit: RateLimit, subject: object) -> Non
     with connect_with_autocommit(engine) as connection:
         counter = connection.execute(COUNT_REQUEST_STATEMENT, limit.get_parameters(subject)).one()
     limit.check_count(counter.request_count, counter.retry_after)
+
+
+def refund_request(engine: Engine, limit: RateLimit, subject: object) -> None:
+    """Stop counting a request by `subject` that failed through the server's fault."""
+    with connect_with_autocommit(engine) as connection:
+        connection.execute(REFUND_REQUEST_STATEMENT, limit.get_parameters(subject))

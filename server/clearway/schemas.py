@@ -24,6 +24,8 @@ class ApiModel(BaseModel):
         from_attributes=True,
         allow_inf_nan=False,
         use_attribute_docstrings=True,
+        # A traceback in the log would otherwise quote coordinates and search text.
+        hide_input_in_errors=True,
     )
 
 

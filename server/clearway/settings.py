@@ -1,5 +1,6 @@
 """Configuration read from environment variables."""
 
+import re
 from pathlib import Path
 from typing import Annotated, Literal
 from urllib.parse import urlsplit
@@ -9,6 +10,7 @@ from pydantic import Field, HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
+DATABASE_URL_PATTERN = re.compile(r"postgres(ql)?(\+\w+)?://")
 LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "::1")
 
 
@@ -28,6 +30,13 @@ class StorageSettings(BaseSettings):
     celery_broker_url: str | None = None
     map_time_zone: ZoneInfo = ZoneInfo("Europe/London")
     share_event_retention_days: PositiveInt = 90
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: str) -> str:
+        if not DATABASE_URL_PATTERN.match(url):
+            raise ValueError("must have the form postgresql://USER:PASSWORD@HOST:PORT/NAME")
+        return url
 
 
 class Settings(StorageSettings):
@@ -49,6 +58,7 @@ class Settings(StorageSettings):
     # A whole station signs in from one NAT address at the start of a shift.
     sign_in_requests_per_client_per_hour: PositiveInt = 1_000
     requests_per_user_per_minute: PositiveInt = 1_200
+    max_pending_requests: PositiveInt = 1_000
 
     @property
     def uses_https(self) -> bool:

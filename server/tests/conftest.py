@@ -24,7 +24,8 @@ from dev.database import create_database, drop_database, migrate_database, repla
 from dev.fake_purchase_verifier import FakePurchaseVerifier
 from dev.mail_sink import MailSink
 from dev.oidc_provider import CLIENT_ID, CLIENT_SECRET, create_oidc_provider
-from tests.support.servers import find_free_port, serve_app
+from dev.ports import find_free_port
+from tests.support.servers import serve_app
 
 pytest_plugins = ["tests.support.osm"]
 

@@ -1,8 +1,10 @@
+from typing import Annotated
+
 import pytest
 from pydantic import BaseModel
 
 from clearway.csv_files import (
-    CsvDecimal,
+    DECIMAL_COMMA,
     CsvRowError,
     InvalidCsvError,
     read_all_rows,
@@ -13,7 +15,7 @@ from clearway.csv_files import (
 
 class RoadRow(BaseModel):
     road_name: str
-    width: CsvDecimal
+    width: Annotated[float, DECIMAL_COMMA]
     note: str = ""
 
 

@@ -1,4 +1,3 @@
-import hmac
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -7,16 +6,14 @@ from sqlalchemy.orm import Session
 
 from clearway.accounts.models import User
 from clearway.auth.models import EmailCode, SsoCode
-from clearway.auth.tokens import UnauthenticatedError
+from clearway.auth.tokens import UnauthenticatedError, compute_keyed_hash
 from clearway.live_updates.publishing import publish_to_user
 from clearway.live_updates.schemas import EntitlementChanged
 from clearway.settings import Settings
 
 
 def hash_email(settings: Settings, email: str) -> str:
-    """Return a digest that recognises `email` again but cannot be tested without SECRET_KEY."""
-    key = settings.secret_key.get_secret_value().encode()
-    return hmac.new(key, f"email:{email}".encode(), "sha256").hexdigest()
+    return compute_keyed_hash(settings, f"email:{email}")
 
 
 def find_user(session: Session, email: str) -> User | None:

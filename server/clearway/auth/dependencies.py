@@ -17,12 +17,12 @@ BearerCredentials = Annotated[
 ]
 
 
-def get_current_user(
-    credentials: BearerCredentials, engine: DatabaseEngine, settings: AppSettings
-) -> AuthenticatedUser:
+def get_current_user(request: Request, credentials: BearerCredentials) -> AuthenticatedUser:
     if credentials is None:
         raise UnauthenticatedError("The Authorization header has no bearer token")
-    return authenticate_token(engine, settings, credentials.credentials)
+    # Read directly, because resolving two more dependencies would slow every request.
+    state = request.app.state
+    return authenticate_token(state.engine, state.settings, credentials.credentials)
 
 
 CurrentUser = Annotated[

@@ -46,8 +46,9 @@ from clearway.dependencies import (
 from clearway.entitlements.purchase_verifier import PurchaseVerifier
 from clearway.entitlements.service import describe_entitlement
 from clearway.errors import ClearwayError, InvalidRequestError
+from clearway.mail import MailUnavailableError
 from clearway.organisations.service import get_organisation
-from clearway.rate_limits import RateLimit, enforce_rate_limit
+from clearway.rate_limits import RateLimit, enforce_rate_limit, refund_request
 from clearway.settings import Settings
 
 SSO_CALLBACK_PATH = "/auth/sso/callback"
@@ -84,12 +85,18 @@ async def request_email_code(
     """Send a six-digit code. The reply does not depend on whether the address has an account."""
     await run_in_transaction(engine, lambda session: check_personal_address(session, body.email))
     limit = RateLimit("email_code", settings.sign_in_codes_per_address_per_hour, timedelta(hours=1))
-    await run_in_threadpool(enforce_rate_limit, engine, limit, hash_email(settings, body.email))
+    email_hash = hash_email(settings, body.email)
+    await run_in_threadpool(enforce_rate_limit, engine, limit, email_hash)
 
     code = generate_email_code()
     code_hash = await hash_email_code(code)
     # Sending comes first, so that a failed delivery leaves the previous code valid.
-    await mail_sender.send_message(create_code_message(settings, body.email, code))
+    try:
+        await mail_sender.send_message(create_code_message(settings, body.email, code))
+    except MailUnavailableError:
+        # Otherwise retries during an outage would lock the address out for an hour after it.
+        await run_in_threadpool(refund_request, engine, limit, email_hash)
+        raise
     await run_in_transaction(
         engine, lambda session: store_code_hash(session, body.email, code_hash)
     )

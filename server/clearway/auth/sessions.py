@@ -2,8 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
+from pydantic import SecretStr
 from sqlalchemy import Engine, delete, text
 from sqlalchemy.orm import Session
 
@@ -21,6 +23,7 @@ from clearway.settings import Settings
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
 # Renewal is a logged write, so most requests skip it.
 SESSION_RENEWAL_INTERVAL = timedelta(minutes=5)
+CACHED_TOKEN_COUNT = 10_000
 
 # This precedes every route and search, so one statement counts the request, renews the session
 # and reads the entitlement.
@@ -77,7 +80,7 @@ def create_device_session(session: Session, user_id: UUID, device: Device) -> De
 
 def create_session_token(settings: Settings, device_session: DeviceSession) -> str:
     claims = {"sub": str(device_session.user_id), "sid": str(device_session.id)}
-    return encode_token(settings, TokenAudience.SESSION, claims)
+    return encode_token(settings.secret_key, TokenAudience.SESSION, claims)
 
 
 def revoke_device_session(session: Session, user_id: UUID, session_id: UUID) -> None:
@@ -85,12 +88,18 @@ def revoke_device_session(session: Session, user_id: UUID, session_id: UUID) -> 
     publish_to_user(session, user_id, EntitlementChanged())
 
 
+@lru_cache(CACHED_TOKEN_COUNT)
+def read_session_token(secret_key: SecretStr, token: str) -> tuple[UUID, UUID]:
+    """Return the user id and the session id. The token has no expiry, so they can be cached."""
+    claims = decode_token(secret_key, TokenAudience.SESSION, token)
+    return UUID(claims["sub"]), UUID(claims["sid"])
+
+
 def authenticate_token(engine: Engine, settings: Settings, token: str) -> AuthenticatedUser:
     """Return the user of the session `token`, renewing the session and counting the request."""
-    claims = decode_token(settings, TokenAudience.SESSION, token)
-    session_id = UUID(claims["sid"])
+    user_id, session_id = read_session_token(settings.secret_key, token)
     rate_limit = get_user_rate_limit(settings)
-    parameters = rate_limit.get_parameters(claims["sub"]) | {
+    parameters = rate_limit.get_parameters(user_id) | {
         "session_id": session_id,
         "idle_timeout": SESSION_IDLE_TIMEOUT,
         "renewal_interval": SESSION_RENEWAL_INTERVAL,

@@ -5,11 +5,17 @@ from datetime import UTC, datetime, timedelta
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Request
 
 from clearway.auth.dependencies import BearerCredentials, get_current_user
-from clearway.auth.tokens import TokenAudience, UnauthenticatedError, decode_token, encode_token
-from clearway.dependencies import RESERVED_CONNECTION_COUNT, AppSettings, DatabaseEngine
+from clearway.auth.tokens import (
+    TokenAudience,
+    UnauthenticatedError,
+    compute_keyed_hash,
+    decode_token,
+    encode_token,
+)
+from clearway.dependencies import RESERVED_CONNECTION_COUNT
 from clearway.entitlements.access import SubscriptionRequiredError
 from clearway.errors import ClearwayError
 from clearway.organisations.errors import WorkAccessError
@@ -26,7 +32,7 @@ class TripGrant:
     """A verified trip token, presented by a caller whose session alone was refused."""
 
     token: str
-    destination_key: str
+    destination_hash: str
     session_error: ClearwayError
 
 
@@ -37,8 +43,9 @@ class TripAccess:
     grant: TripGrant | None = None
 
 
-def format_destination_key(destination: Position) -> str:
-    return f"{destination.lat:.6f},{destination.lon:.6f}"
+def hash_destination(settings: Settings, destination: Position) -> str:
+    """A token's claims are readable, and its header can reach a proxy's log."""
+    return compute_keyed_hash(settings, f"destination:{destination.lat:.6f},{destination.lon:.6f}")
 
 
 def authorise_trip(settings: Settings, access: TripAccess, destination: Position) -> str:
@@ -46,23 +53,23 @@ def authorise_trip(settings: Settings, access: TripAccess, destination: Position
 
     A caller admitted by a trip token gets the same token back, so it cannot be renewed.
     """
-    destination_key = format_destination_key(destination)
+    destination_hash = hash_destination(settings, destination)
     if access.grant is not None:
-        if access.grant.destination_key != destination_key:
+        if access.grant.destination_hash != destination_hash:
             raise access.grant.session_error
         return access.grant.token
     claims = {
         "sub": str(access.user_id),
         "org": str(access.organisation_id) if access.organisation_id else None,
-        "destination": destination_key,
+        "destination": destination_hash,
         "exp": datetime.now(UTC) + TRIP_TOKEN_LIFETIME,
     }
-    return encode_token(settings, TokenAudience.TRIP, claims)
+    return encode_token(settings.secret_key, TokenAudience.TRIP, claims)
 
 
 def verify_trip_token(settings: Settings, token: str, session_error: ClearwayError) -> TripAccess:
     try:
-        claims = decode_token(settings, TokenAudience.TRIP, token)
+        claims = decode_token(settings.secret_key, TokenAudience.TRIP, token)
     except UnauthenticatedError as token_error:
         raise session_error from token_error
     return TripAccess(
@@ -73,19 +80,18 @@ def verify_trip_token(settings: Settings, token: str, session_error: ClearwayErr
 
 
 def get_trip_access(
+    request: Request,
     credentials: BearerCredentials,
-    engine: DatabaseEngine,
-    settings: AppSettings,
     trip_token: Annotated[str | None, Header(alias="X-Trip-Token")] = None,
 ) -> TripAccess:
     try:
-        user = get_current_user(credentials, engine, settings)
+        user = get_current_user(request, credentials)
         user.access.check_entitlement()
     except (UnauthenticatedError, SubscriptionRequiredError, WorkAccessError) as session_error:
         if trip_token is None:
             raise
-        access = verify_trip_token(settings, trip_token, session_error)
-        enforce_rate_limit(engine, TRIP_RATE_LIMIT, access.user_id)
+        access = verify_trip_token(request.app.state.settings, trip_token, session_error)
+        enforce_rate_limit(request.app.state.engine, TRIP_RATE_LIMIT, access.user_id)
         return access
     return TripAccess(user.id, user.organisation_id)
 

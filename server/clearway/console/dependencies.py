@@ -9,11 +9,13 @@ from uuid import UUID
 from fastapi import Depends, Request
 from sqlalchemy import func, select
 
+from clearway.auth.sessions import get_user_rate_limit
 from clearway.auth.tokens import TokenAudience, UnauthenticatedError, decode_token
 from clearway.console.models import ConsoleSession
-from clearway.dependencies import AppSettings, DatabaseSession
+from clearway.dependencies import AppSettings, DatabaseEngine, DatabaseSession
 from clearway.errors import ClearwayError
 from clearway.organisations.models import Member
+from clearway.rate_limits import enforce_rate_limit
 
 SESSION_COOKIE_NAME = "clearway_console"
 SIGN_IN_PATH = "/console/sign-in"
@@ -42,12 +44,15 @@ class ConsoleViewer:
     csrf_token: str
 
 
-async def get_console_session_id(request: Request, settings: AppSettings) -> UUID:
+def get_console_session_id(request: Request, engine: DatabaseEngine, settings: AppSettings) -> UUID:
+    """Return the session that the cookie names, and count the request against its rate limit."""
     token = request.cookies.get(SESSION_COOKIE_NAME, "")
     try:
-        return UUID(decode_token(settings, TokenAudience.CONSOLE, token)["sid"])
+        session_id = UUID(decode_token(settings.secret_key, TokenAudience.CONSOLE, token)["sid"])
     except UnauthenticatedError as error:
         raise SignInRequiredError from error
+    enforce_rate_limit(engine, get_user_rate_limit(settings), session_id)
+    return session_id
 
 
 async def read_csrf_token(request: Request) -> bytes:

@@ -20,6 +20,8 @@ TITLE_AND_MESSAGE_BY_CODE = {
     "content_too_large": ("That file is too large", "Go back and choose a smaller one."),
     "rate_limited": ("Too many requests", "Wait a few minutes, then try again."),
     "database_unavailable": ("Clearway is unavailable", "Wait a moment, then try again."),
+    "overloaded": ("Clearway is busy", "Wait a moment, then try again."),
+    "url_too_long": ("Page not found", "That link is too long."),
     "internal_error": ("Something went wrong", "Try again, and tell us if it keeps happening."),
 }
 

@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Form, Request, Response, UploadFile
-from pydantic import TypeAdapter, ValidationError
+from pydantic import Field, TypeAdapter, ValidationError
 
 from clearway.console.audit import record_audit_entry
 from clearway.console.dependencies import CurrentAdministrator
@@ -23,7 +23,9 @@ MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 # The preview's form posts the new rows back as percent-encoded JSON.
 MAX_CONFIRMATION_BYTES = 4 * MAX_FILE_BYTES
 
-member_list_adapter = TypeAdapter(list[MemberFields])
+member_list_adapter = TypeAdapter[list[MemberFields]](
+    Annotated[list[MemberFields], Field(max_length=MAX_IMPORT_ROW_COUNT)]
+)
 
 router = APIRouter(prefix="/members/import")
 

@@ -33,7 +33,9 @@ def create_console_session(session: Session, administrator: Member) -> ConsoleSe
 
 
 def create_console_token(settings: Settings, console_session: ConsoleSession) -> str:
-    return encode_token(settings, TokenAudience.CONSOLE, {"sid": str(console_session.id)})
+    """The token expires too, so that an old cookie is refused before an upload is read."""
+    claims = {"sid": str(console_session.id), "exp": console_session.expires_at}
+    return encode_token(settings.secret_key, TokenAudience.CONSOLE, claims)
 
 
 def sign_in_administrator(session: Session, identity: WorkIdentity) -> ConsoleSession:

@@ -23,7 +23,7 @@ def find_street_image(
     photo, distance_m = find_facing_photo(session, destination, user.organisation_id)
     return StreetImage(
         id=photo.id,
-        url=str(settings.public_url).rstrip("/") + create_signed_path(settings, photo.id),
+        url=settings.get_public_url(create_signed_path(settings, photo.id)),
         url_expires_at=datetime.now(UTC) + timedelta(seconds=URL_LIFETIME_S),
         width_px=photo.width_px,
         height_px=photo.height_px,

@@ -17,7 +17,7 @@ router = APIRouter(prefix="/map-features", tags=["map_features"])
 
 @router.post("/roads")
 def list_nearby_roads(
-    box: FeatureBox, session: DatabaseSession, _: EntitledUser
+    box: FeatureBox, _user: EntitledUser, session: DatabaseSession
 ) -> NearbyRoadsResponse:
     """Return every drivable road that crosses the box, for matching positions on the phone."""
     map_version = get_active_map_version(session)
@@ -27,7 +27,7 @@ def list_nearby_roads(
 
 @router.post("/overlays")
 def list_overlay_features(
-    box: FeatureBox, session: DatabaseSession, _: EntitledUser
+    box: FeatureBox, _user: EntitledUser, session: DatabaseSession
 ) -> OverlayFeaturesResponse:
     """Return the restrictions, humps and hydrants in the box, whatever the vehicle."""
     map_version = get_active_map_version(session)
@@ -37,7 +37,7 @@ def list_overlay_features(
 
 @router.post("/building")
 def find_building(
-    position: Position, session: DatabaseSession, _: EntitledUser
+    position: Position, _user: EntitledUser, session: DatabaseSession
 ) -> BuildingResponse:
     """Return the outline of the building at a position, or null if there is none."""
     map_version = get_active_map_version(session)

@@ -10,6 +10,8 @@ from clearway.errors import ClearwayError
 from clearway.map_import.models import MapVersion
 from clearway.settings import StorageSettings
 
+SELECT_ACTIVE_VERSION = select(MapVersion).where(MapVersion.is_active)
+
 
 class MapNotImportedError(ClearwayError):
     code = "map_not_imported"
@@ -17,7 +19,7 @@ class MapNotImportedError(ClearwayError):
 
 
 def find_active_map_version(session: Session) -> MapVersion | None:
-    return session.scalar(select(MapVersion).where(MapVersion.is_active))
+    return session.scalar(SELECT_ACTIVE_VERSION)
 
 
 def get_active_map_version(session: Session) -> MapVersion:

@@ -24,7 +24,7 @@ def get_map_style(
     settings: AppSettings,
     provider: Annotated[TileProvider, Depends(get_tile_provider)],
 ) -> Response:
-    sprite_url = f"{str(settings.public_url).rstrip('/')}{router.prefix}/sprites/icons"
+    sprite_url = settings.get_public_url(f"{router.prefix}/sprites/icons")
     return JSONResponse(create_style(theme, provider, sprite_url), headers=CACHE_HEADERS)
 
 

@@ -3,7 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from clearway.auth.dependencies import CurrentUser
-from clearway.dependencies import AppSettings, DatabaseSession
+from clearway.dependencies import AppSettings, DatabaseEngine, run_in_transaction
 from clearway.sharing.schemas import ShareEvent
 from clearway.sharing.service import store_share_event
 
@@ -11,8 +11,10 @@ router = APIRouter(tags=["sharing"])
 
 
 @router.post("/share-events", status_code=HTTPStatus.NO_CONTENT)
-def log_share_event(
-    body: ShareEvent, user: CurrentUser, session: DatabaseSession, settings: AppSettings
+async def log_share_event(
+    body: ShareEvent, user: CurrentUser, engine: DatabaseEngine, settings: AppSettings
 ) -> None:
     """Log a shared location. Sending an id again succeeds and stores nothing more."""
-    store_share_event(session, settings, user, body)
+    await run_in_transaction(
+        engine, lambda session: store_share_event(session, settings, user, body)
+    )

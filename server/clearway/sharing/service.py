@@ -9,6 +9,8 @@ from clearway.settings import StorageSettings
 from clearway.sharing.models import ShareEventRecord
 from clearway.sharing.schemas import ShareEvent
 
+INSERT_NEW_EVENT = insert(ShareEventRecord).on_conflict_do_nothing()
+
 
 def get_retention_start(settings: StorageSettings) -> datetime:
     """Return the time before which share events have expired."""
@@ -28,4 +30,4 @@ def store_share_event(
         # A phone whose clock is ahead must not extend the retention period.
         "at": min(event.at, datetime.now(UTC)).astimezone(UTC),
     }
-    session.execute(insert(ShareEventRecord).values(values).on_conflict_do_nothing())
+    session.execute(INSERT_NEW_EVENT, values)

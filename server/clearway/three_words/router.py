@@ -30,6 +30,6 @@ def look_up_three_words(
 
 
 @router.post("/reverse")
-def get_three_words(position: Position, _access: EntitledUserOrTrip) -> ThreeWordAddress:
+async def get_three_words(position: Position, _access: EntitledUserOrTrip) -> ThreeWordAddress:
     """Return the Clearway words of a position. A trip token suffices, for the share card."""
     return get_clearway_address(position)

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Path, Response
 from sqlalchemy import Engine, text
 from sqlalchemy.orm import Session
 
+from clearway.database import open_session
 from clearway.dependencies import AppSettings
 from clearway.errors import NotFoundError
 from clearway.map_import.models import MapVersion
@@ -45,7 +46,7 @@ def create_tile_router(settings: Settings, engine: Engine) -> APIRouter:
     @lru_cache(maxsize=1)
     def prepare_base_map(map_version_id: int) -> None:
         """Cover a map that `clearway import-map` has activated since the server started."""
-        with Session(engine) as session, session.begin():
+        with open_session(settings) as session:
             load_base_map(session, settings, session.get_one(MapVersion, map_version_id))
 
     @lru_cache(maxsize=CACHED_TILE_COUNT)
@@ -60,8 +61,6 @@ def create_tile_router(settings: Settings, engine: Engine) -> APIRouter:
             "building_min_area_deg2": LARGE_BUILDING_AREA_DEG2 if zoom == BUILDING_MIN_ZOOM else 0,
         }
         with engine.begin() as connection:
-            # PostGIS's high cost estimates trigger JIT compilation, which outlasts the query.
-            connection.execute(text("SET LOCAL jit = off"))
             return bytes(connection.execute(SELECT_TILE, parameters).scalar_one())
 
     @router.get("/dev/tiles/{zoom}/{x}/{y}.mvt")

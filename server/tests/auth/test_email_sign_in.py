@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import select, update
 
 from clearway.auth.models import EmailCode
+from dev.ports import find_free_port
 from tests.support.concurrency import count_concurrent_statuses
-from tests.support.servers import find_free_port
 from tests.support.sign_in import (
     get_auth_headers,
     get_error,
@@ -109,6 +109,16 @@ def test_failed_delivery_keeps_previous_code(client, settings, code):
     request_code(client, EMAIL)
 
     assert verify_code(client, EMAIL, code).status_code == 200
+
+
+def test_failed_delivery_does_not_count_against_address_limit(client, settings, mail_sink):
+    settings.sign_in_codes_per_address_per_hour = 1
+    settings.smtp_port = find_free_port()
+    request_code(client, EMAIL)
+
+    settings.smtp_port = mail_sink.port
+
+    assert request_code(client, EMAIL).status_code == 204
 
 
 def test_address_with_line_break_cannot_add_mail_header(client, mail_sink):

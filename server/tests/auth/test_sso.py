@@ -3,7 +3,7 @@ from sqlalchemy import func, update
 
 from clearway.auth.models import SsoCode
 from clearway.auth.oidc import read_identity
-from tests.support.servers import find_free_port
+from dev.ports import find_free_port
 from tests.support.sign_in import (
     STATE,
     exchange_code,

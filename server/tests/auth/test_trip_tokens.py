@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+import jwt
 import pytest
 
 from clearway.auth import trip_tokens
@@ -97,3 +98,9 @@ def test_member_removed_mid_trip_is_rerouted_on_imported_map(
 
     assert member_client.post("/routes", json=reroute, headers=headers).status_code == 200
     assert get_error(member_client.post("/routes", json=reroute)) == (403, "member_removed")
+
+
+def test_token_does_not_reveal_destination(trip_token):
+    claims = jwt.decode(trip_token, options={"verify_signature": False})
+
+    assert str(DESTINATION["lat"]) not in str(claims)

@@ -80,6 +80,13 @@ def test_confirmation_checks_domains_again(console_client):
     assert console_client.post("/console/members/import/confirm", form).status_code == 422
 
 
+def test_confirmation_checks_row_count_again(console_client):
+    rows = [{"email": PUMP_EMAIL}] * (member_import.MAX_IMPORT_ROW_COUNT + 1)
+    form = {"members_json": json.dumps(rows)}
+
+    assert console_client.post("/console/members/import/confirm", form).status_code == 422
+
+
 def test_file_without_email_column_is_explained(console_client):
     assert "needs a header row" in upload_file(console_client, "name\nPump").text
 

@@ -14,7 +14,8 @@ from clearway.live_updates.publishing import (
     publish_to_user,
 )
 from clearway.live_updates.schemas import EntitlementChanged, MapVersionChanged, TrafficChanged
-from tests.support.servers import find_free_port, serve_app
+from dev.ports import find_free_port
+from tests.support.servers import serve_app
 
 RECEIVE_TIMEOUT_S = 10
 MAP_EVENT = MapVersionChanged(data_version="2027-01")

@@ -7,11 +7,6 @@ from contextlib import contextmanager
 import uvicorn
 
 
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
 @contextmanager
 def serve_app(app, port):
     """Serve `app` on a thread. The socket listens at once, so early requests wait in its queue."""
