@@ -43,6 +43,8 @@ def sum_word_weights(words: Iterable[str]) -> float:
 
 def find_phrase(query: Query, words: list[str], used: Set[int]) -> tuple[Phrase, int] | None:
     """Return the unused phrase that spells the most leading `words`, and the count of those."""
+    if not words or not query.can_start_phrase(words[0]):
+        return None
     for word_count in range(min(len(words), MAX_KEY_WORD_COUNT), 0, -1):
         key = "".join(words[:word_count])
         for phrase in query.phrases.get(key, ()):

@@ -12,6 +12,7 @@ from clearway.places.text import get_canonical_word
 MIN_PREFIX_LENGTH = 2
 
 PREFIX_COST = 0.35
+KEY_START_LENGTH = 3
 
 # For each typed word, the cost of reading it as each other word.
 Corrections = Mapping[str, Mapping[str, float]]
@@ -41,6 +42,17 @@ class Query:
         ]
         for start, end in list_spans(len(self.words)):
             self.add_phrases(start, end, corrections)
+        self._key_starts = {
+            key[:length]
+            for key in (*self.phrases, *self.prefixes)
+            for length in range(1, KEY_START_LENGTH + 1)
+        }
+
+    def can_start_phrase(self, word: str) -> bool:
+        """Rule out, by its first letters, a word with which no phrase or prefix can begin."""
+        return (
+            word[:KEY_START_LENGTH] in self._key_starts or word[:MIN_PREFIX_LENGTH] in self.prefixes
+        )
 
     def is_house_number(self, index: int) -> bool:
         is_inward_code = POSTCODE_PATTERN.fullmatch(" ".join(self.words[index - 1 : index + 1]))

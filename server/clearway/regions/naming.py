@@ -1,6 +1,7 @@
-from sqlalchemy import case, func, select
+from sqlalchemy import and_, case, func, select
 from sqlalchemy.orm import Session
 
+from clearway.map_features.models import WGS84_SRID
 from clearway.map_import.versions import get_active_map_version
 from clearway.places.categories import SETTLEMENT_RADII_M
 from clearway.places.models import Place
@@ -10,19 +11,21 @@ from clearway.regions.schemas import MAX_NAME_LENGTH
 
 def suggest_region_name(session: Session, box: Box) -> str | None:
     """Return the largest settlement in `box`, or else the locality or street nearest its centre."""
-    envelope = func.ST_MakeEnvelope(*box, 4326)
-    settlement_radius_m = case(SETTLEMENT_RADII_M, value=Place.category, else_=0)
-    name = case(
-        (settlement_radius_m > 0, Place.label),
-        else_=func.coalesce(Place.locality, Place.street, Place.label),
+    envelope = func.ST_MakeEnvelope(*box, WGS84_SRID)
+    centre_distance = Place.position.distance_centroid(func.ST_Centroid(envelope))
+    is_in_box = and_(
+        Place.map_version_id == get_active_map_version(session).id,
+        Place.position.intersects(envelope),
     )
-    suggested_name: str | None = session.scalar(
-        select(func.left(name, MAX_NAME_LENGTH))
-        .where(Place.map_version_id == get_active_map_version(session).id)
-        .where(Place.position.intersects(envelope))
-        .order_by(
-            settlement_radius_m.desc(), Place.position.distance_centroid(func.ST_Centroid(envelope))
-        )
-        .limit(1)
+    largest_settlement = (
+        select(Place.label)
+        .where(is_in_box, Place.category.in_(SETTLEMENT_RADII_M))
+        .order_by(case(SETTLEMENT_RADII_M, value=Place.category).desc(), centre_distance)
     )
-    return suggested_name
+    nearest_place = (
+        select(func.coalesce(Place.locality, Place.street, Place.label))
+        .where(is_in_box)
+        .order_by(centre_distance)
+    )
+    name = session.scalar(largest_settlement.limit(1)) or session.scalar(nearest_place.limit(1))
+    return name and name[:MAX_NAME_LENGTH]

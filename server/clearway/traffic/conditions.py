@@ -2,6 +2,8 @@
 
 import math
 from collections.abc import Iterable
+from functools import lru_cache
+from pathlib import Path
 from uuid import UUID
 
 import numpy as np
@@ -21,11 +23,20 @@ from clearway.traffic.service import select_current_entries, select_traffic_revi
 
 # An imported file can cover a whole country. This many stretches are about 200 kB of JSON.
 MAX_IMPORTED_STRETCH_COUNT = 2_000
+CACHED_STRETCH_COUNT = 50_000
 SEGMENT_COLUMNS = (TrafficEntry.from_node_ids, TrafficEntry.to_node_ids, TrafficEntry.speeds_kph)
 
 
+@lru_cache(CACHED_STRETCH_COUNT)
+def create_stretch(map_directory: Path, override: TrafficOverride) -> TrafficStretch:
+    """Cached, because after a change every crew in an area fetches the same stretches."""
+    edge, start_dm, end_dm, delay_ds = override
+    polyline = encode_span_polyline(load_graph(map_directory), Span(edge, start_dm, end_dm))
+    return TrafficStretch(edge, start_dm, end_dm, polyline, delay_ds)
+
+
 def create_condition(
-    graph: Graph, entry: TrafficEntry, overrides: Iterable[TrafficOverride]
+    map_directory: Path, entry: TrafficEntry, overrides: Iterable[TrafficOverride]
 ) -> TrafficCondition:
     return TrafficCondition(
         id=entry.id,
@@ -33,16 +44,7 @@ def create_condition(
         road_name=entry.road_name,
         note=entry.note,
         ends_at=entry.ends_at,
-        stretches=[
-            TrafficStretch(
-                edge_index=edge,
-                start_dm=start_dm,
-                end_dm=end_dm,
-                delay_ds=delay_ds,
-                polyline=encode_span_polyline(graph, Span(edge, start_dm, end_dm)),
-            )
-            for edge, start_dm, end_dm, delay_ds in overrides
-        ],
+        stretches=[create_stretch(map_directory, override) for override in overrides],
     )
 
 
@@ -59,17 +61,17 @@ def select_nearest_overrides(
 
 
 def list_imported_conditions(
-    session: Session, graph: Graph, crew_position: Position
+    session: Session, map_directory: Path, crew_position: Position
 ) -> list[TrafficCondition]:
     """Use the router's resolved copy of the imported speeds, and leave their arrays unread."""
     entry = session.scalar(select_current_entries(None).options(*map(defer, SEGMENT_COLUMNS)))
     if entry is None:
         return []
     revision = session.scalars(select_traffic_revision(None)).one()
+    graph = load_graph(map_directory)
     congestion = load_traffic(session, graph, None, revision).congestion
-    return [
-        create_condition(graph, entry, select_nearest_overrides(graph, congestion, crew_position))
-    ]
+    overrides = select_nearest_overrides(graph, congestion, crew_position)
+    return [create_condition(map_directory, entry, overrides)]
 
 
 def load_conditions(
@@ -79,14 +81,15 @@ def load_conditions(
     crew_position: Position | None,
 ) -> TrafficConditions:
     map_version = get_active_map_version(session)
-    graph = load_graph(get_map_directory(settings, map_version))
+    map_directory = get_map_directory(settings, map_version)
+    graph = load_graph(map_directory)
     own_entries = session.scalars(
         select_current_entries(organisation_id).where(TrafficEntry.organisation_id.is_not(None))
     )
     conditions = [
-        create_condition(graph, entry, resolve_traffic(graph, entry.segment_speeds))
+        create_condition(map_directory, entry, resolve_traffic(graph, entry.segment_speeds))
         for entry in own_entries
     ]
     if crew_position:
-        conditions += list_imported_conditions(session, graph, crew_position)
+        conditions += list_imported_conditions(session, map_directory, crew_position)
     return TrafficConditions(data_version=map_version.data_version, conditions=conditions)

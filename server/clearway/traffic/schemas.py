@@ -1,8 +1,11 @@
 """Request and response bodies of the traffic endpoint."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
+
+from pydantic import with_config
 
 from clearway.schemas import ApiModel, Position
 
@@ -17,7 +20,10 @@ class TrafficRequest(ApiModel):
     """Selects the nearby part of the imported speeds, which are omitted without it."""
 
 
-class TrafficStretch(ApiModel):
+# A response has thousands of these, and a dataclass is far cheaper than a model.
+@with_config(ApiModel.model_config)
+@dataclass(frozen=True, slots=True)
+class TrafficStretch:
     """The affected part of one directed edge of the road graph."""
 
     edge_index: int
