@@ -1,5 +1,7 @@
 """The `clearway` console script."""
 
+import atexit
+import gc
 import sys
 
 import typer
@@ -16,6 +18,8 @@ from clearway.places.commands import commands as place_commands
 from clearway.routing.commands import commands as routing_commands
 from clearway.three_words.commands import commands as three_word_commands
 from clearway.traffic.commands import commands as traffic_commands
+
+GARBAGE_COLLECTION_THRESHOLD = 100_000
 
 cli = typer.Typer(
     help="Operate a Clearway server. Commands read DATABASE_URL and DATA_DIRECTORY.",
@@ -37,11 +41,18 @@ for domain_commands in (
     cli.add_typer(domain_commands)
 
 
+def reduce_garbage_collection() -> None:
+    """Scanning Numba's modules, as they load and at exit, takes a quarter of a short command."""
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
+    atexit.register(gc.freeze)
+
+
 def main() -> None:
     """Run the command line, reporting an expected failure as one line and exit status 1."""
+    reduce_garbage_collection()
     try:
         cli()
-    except ClearwayError as error:
+    except (ClearwayError, OSError) as error:
         sys.exit(f"Error: {error}")
     except ValidationError as error:
         sys.exit(f"Error: {format_validation_errors(error.errors())}")

@@ -7,7 +7,13 @@ from typing import TypeVar
 
 from pydantic import BaseModel, ValidationError
 
-from clearway.errors import ClearwayError, InvalidRequestError, format_validation_errors
+from clearway.database import DATABASE_UNAVAILABLE_ERRORS, summarise_database_error
+from clearway.errors import (
+    ClearwayError,
+    DatabaseUnavailableError,
+    InvalidRequestError,
+    format_validation_errors,
+)
 
 RequestT = TypeVar("RequestT", bound=BaseModel)
 
@@ -30,4 +36,7 @@ def process_json_lines(
             response = handle_request(parse_request(request_type, line))
         except ClearwayError as error:
             response = error.to_response()
+        except DATABASE_UNAVAILABLE_ERRORS as error:
+            print(summarise_database_error(error), file=sys.stderr)
+            response = DatabaseUnavailableError().to_response()
         print(response.model_dump_json(), flush=True)

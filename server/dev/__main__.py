@@ -3,14 +3,15 @@
 Each command imports its own large modules, so that the other starts without them.
 """
 
-import errno
 import sys
 
 import typer
 import uvicorn
+from pydantic import ValidationError
 
-from clearway.errors import ClearwayError
+from clearway.errors import ClearwayError, format_validation_errors
 from dev.database import DatabaseSetupError, create_database, migrate_database
+from dev.ports import is_port_in_use
 from dev.settings import LOOPBACK_ADDRESS, DevSettings
 
 SHUTDOWN_TIMEOUT_S = 2
@@ -24,12 +25,9 @@ def prepare_database() -> None:
     from dev.seed import seed_database
 
     settings = DevSettings()
-    try:
-        create_database(settings.database_url)
-        migrate_database(settings.database_url)
-        seed_database(settings)
-    except (DatabaseSetupError, ClearwayError) as error:
-        sys.exit(str(error))
+    create_database(settings.database_url)
+    migrate_database(settings.database_url)
+    seed_database(settings)
 
 
 @cli.command("serve")
@@ -39,21 +37,24 @@ def serve_api() -> None:
     from dev.mail_sink import MailSink
 
     settings = DevSettings()
-    try:
-        with MailSink(settings.smtp_port) as mail_sink:
-            uvicorn.run(
-                create_dev_app(settings, mail_sink),
-                host=LOOPBACK_ADDRESS,
-                port=settings.api_port,
-                # Tile requests would bury every other line.
-                access_log=False,
-                timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
-            )
-    except OSError as error:
-        if error.errno != errno.EADDRINUSE:
-            raise
-        sys.exit(f"Port {settings.smtp_port} is in use: stop the other server, or set API_PORT.")
+    for port in (settings.api_port, settings.smtp_port):
+        if is_port_in_use(port):
+            sys.exit(f"Port {port} is in use: stop the other server, or set API_PORT.")
+    with MailSink(settings.smtp_port) as mail_sink:
+        uvicorn.run(
+            create_dev_app(settings, mail_sink),
+            host=LOOPBACK_ADDRESS,
+            port=settings.api_port,
+            # Tile requests would bury every other line.
+            access_log=False,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_S,
+        )
 
 
 if __name__ == "__main__":
-    cli()
+    try:
+        cli()
+    except (DatabaseSetupError, ClearwayError) as error:
+        sys.exit(str(error))
+    except ValidationError as error:
+        sys.exit(format_validation_errors(error.errors()))
