@@ -25,6 +25,8 @@ celery_app.conf.update(
     task_ignore_result=True,
     worker_prefetch_multiplier=1,
     broker_connection_max_retries=None,
+    # The database transport cannot publish again after using a connection that a restart closed.
+    broker_transport_options={"pool_pre_ping": True},
 )
 celery_app.autodiscover_tasks(
     ["clearway.auth", "clearway.regions", "clearway.sharing", "clearway.traffic"]

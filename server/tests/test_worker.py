@@ -1,6 +1,7 @@
 from sqlalchemy import text
 
 from clearway.worker import celery_app, delete_consumed_messages, get_broker_url
+from tests.support.database import close_other_connections
 
 
 def test_schedule_includes_maintenance_tasks():
@@ -25,3 +26,14 @@ def test_only_consumed_messages_are_deleted(settings, session):
 
         assert session.scalar(text("SELECT count(*) FROM kombu_message WHERE NOT visible")) == 0
         assert queue.qsize() == 1
+
+
+def test_publishing_continues_after_database_closes_connections(settings, session):
+    with celery_app.connection_for_write(get_broker_url(settings)) as connection:
+        queue = connection.SimpleQueue("restart")
+        queue.put("before")
+        close_other_connections(session)
+
+        queue.put("after")
+
+        assert queue.qsize() == 2

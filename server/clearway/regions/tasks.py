@@ -1,5 +1,9 @@
+import logging
 from datetime import timedelta
 from uuid import UUID
+
+from kombu.exceptions import KombuError
+from sqlalchemy.exc import SQLAlchemyError
 
 from clearway.database import open_session
 from clearway.regions.builds import REDISPATCH_DELAY, claim_overdue_pack_ids, run_pack_build
@@ -9,6 +13,8 @@ from clearway.worker import celery_app, get_broker_url
 
 CLEANUP_INTERVAL = timedelta(minutes=10)
 
+logger = logging.getLogger(__name__)
+
 
 @celery_app.task
 def build_region_pack(pack_id: str) -> None:
@@ -16,8 +22,12 @@ def build_region_pack(pack_id: str) -> None:
 
 
 def dispatch_pack_build(settings: StorageSettings, pack_id: UUID) -> None:
-    with celery_app.connection_for_write(get_broker_url(settings)) as connection:
-        build_region_pack.apply_async((str(pack_id),), producer=connection.Producer())
+    """Send the job's message. If that fails, `redispatch_unfinished_builds` sends another."""
+    try:
+        with celery_app.connection_for_write(get_broker_url(settings)) as connection:
+            build_region_pack.apply_async((str(pack_id),), producer=connection.Producer())
+    except (KombuError, SQLAlchemyError) as error:
+        logger.warning("The broker did not accept pack_id=%s: %s", pack_id, error)
 
 
 @celery_app.task
