@@ -26,14 +26,18 @@ THREAD_COUNT = 4
 
 
 def select_landmarks(edges: Records, turns: Records, points: Records) -> list[int]:
-    """Return the outermost edge in each of equally populous sectors around the map's centre."""
+    """Return edges of the largest component, each as far as possible from those before it."""
     sizes = measure_components(turns["from_edge"], turns["to_edge"], len(edges))
     candidates = np.flatnonzero(sizes == sizes.max())
     lats, lons = (points[axis][edges["end_point"][candidates]] for axis in ("lat", "lon"))
     north, east = lats - lats.mean(), (lons - lons.mean()) * get_longitude_scales(lats)
-    radii = np.hypot(north, east)
-    sectors = np.array_split(np.argsort(np.arctan2(east, north)), LANDMARK_COUNT)
-    return [candidates.item(sector[radii[sector].argmax()]) for sector in sectors if len(sector)]
+    selected = [np.hypot(north, east).argmax()]
+    squared_distances = np.full(len(candidates), np.inf)
+    while len(selected) < LANDMARK_COUNT:
+        to_latest = (north - north[selected[-1]]) ** 2 + (east - east[selected[-1]]) ** 2
+        squared_distances = np.minimum(squared_distances, to_latest)
+        selected.append(squared_distances.argmax())
+    return [candidates.item(index) for index in selected]
 
 
 @kernel

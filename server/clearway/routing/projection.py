@@ -26,7 +26,7 @@ from clearway.routing.kernels import PlainTuple, inline_kernel, kernel
 from clearway.schemas import Position
 
 COVERAGE_RADIUS_DM = 20_000
-SEARCH_RADII_DM = (600, 2500, COVERAGE_RADIUS_DM)
+SEARCH_RADII_DM = (600, 1200, 3000, COVERAGE_RADIUS_DM)
 SAME_POINT_TOLERANCE_DM = 10
 BLOCKS_PER_PAGE = EDGES_PER_PAGE // EDGES_PER_BLOCK
 RADIANS_PER_MICRODEGREE = math.pi / 180_000_000

@@ -84,7 +84,8 @@ def list_steps(
         delay_ds = get_traffic_delay_ds(costing.overrides, edge, start_dm, end_dm)
         congestion_ds = get_traffic_delay_ds(congestion, edge, start_dm, end_dm)
         duration_ds += free_flow_ds + delay_ds
-        hump_count += count_humps(graph, edge, start_dm, end_dm)
+        if record["hump_count"]:
+            hump_count += count_humps(graph, edge, start_dm, end_dm)
         lat, lon = locate_offset(graph, edge, start_dm)
         step = Step(
             maneuver=maneuver,
