@@ -23,6 +23,7 @@ import_all_models()
 celery_app = Celery("clearway", broker=get_broker_url(StorageSettings()))
 celery_app.conf.update(
     task_ignore_result=True,
+    beat_scheduler="clearway.scheduler:ReconnectingScheduler",
     worker_prefetch_multiplier=1,
     broker_connection_max_retries=None,
     # The database transport cannot publish again after using a connection that a restart closed.

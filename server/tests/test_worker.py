@@ -1,7 +1,9 @@
+from celery import Celery
 from sqlalchemy import text
 
+from clearway.scheduler import ReconnectingScheduler
 from clearway.worker import celery_app, delete_consumed_messages, get_broker_url
-from tests.support.database import close_other_connections
+from tests.support.database import close_other_connections, refuse_connections
 
 
 def test_schedule_includes_maintenance_tasks():
@@ -37,3 +39,20 @@ def test_publishing_continues_after_database_closes_connections(settings, sessio
         queue.put("after")
 
         assert queue.qsize() == 2
+
+
+def test_schedule_continues_after_database_outage(settings, session, tmp_path):
+    app = Celery(broker=get_broker_url(settings), set_as_current=False)
+    app.conf.broker_transport_options = celery_app.conf.broker_transport_options
+    scheduler = ReconnectingScheduler(app, schedule_filename=str(tmp_path / "schedule"))
+    entry = scheduler.add(name="tick", task="tick", schedule=1, options={"queue": "outage"})
+    scheduler.apply_entry(entry, scheduler.producer)
+    session.connection()
+    with refuse_connections(settings.database_url):
+        close_other_connections(session)
+        scheduler.apply_entry(entry, scheduler.producer)
+
+    scheduler.apply_entry(entry, scheduler.producer)
+
+    with app.connection_for_read() as connection:
+        assert connection.SimpleQueue("outage").qsize() == 2
