@@ -39,4 +39,6 @@ def process_json_lines(
         except DATABASE_UNAVAILABLE_ERRORS as error:
             print(summarise_database_error(error), file=sys.stderr)
             response = DatabaseUnavailableError().to_response()
-        print(response.model_dump_json(), flush=True)
+        # As bytes, because JSON is UTF-8 whatever the locale.
+        sys.stdout.buffer.write(f"{response.model_dump_json()}\n".encode())
+        sys.stdout.buffer.flush()
