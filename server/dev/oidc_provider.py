@@ -76,7 +76,7 @@ class TokenRequest(BaseModel):
     redirect_uri: str
     code_verifier: str
 
-    def matches(self, authorization: AuthorizationRequest) -> bool:
+    def matches_authorization(self, authorization: AuthorizationRequest) -> bool:
         return (
             self.redirect_uri == authorization.redirect_uri
             and create_s256_code_challenge(self.code_verifier) == authorization.code_challenge
@@ -127,7 +127,7 @@ class OidcProvider:
         if (client.username, client.password) != (CLIENT_ID, CLIENT_SECRET):
             return JSONResponse({"error": "invalid_client"}, HTTPStatus.UNAUTHORIZED)
         grant = self._grants.pop(request.code, None)
-        if grant is None or not request.matches(grant[0]):
+        if grant is None or not request.matches_authorization(grant[0]):
             return JSONResponse({"error": "invalid_grant"}, HTTPStatus.BAD_REQUEST)
         id_token = self._create_id_token(*grant)
         return JSONResponse(

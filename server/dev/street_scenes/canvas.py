@@ -19,7 +19,7 @@ class Box(NamedTuple):
     right: float
     top: float
 
-    def expand(self, margin_m: float) -> "Box":
+    def add_margin(self, margin_m: float) -> "Box":
         left, bottom, right, top = self
         return Box(left - margin_m, bottom - margin_m, right + margin_m, top + margin_m)
 

@@ -46,7 +46,7 @@ def draw_roof(canvas: Canvas, wall: Box, generator: Random) -> None:
         canvas.fill_rounded_box(create_box(x, chimney.top, 0.22, 0.45), "#C9774D", 0.03)
     canvas.fill_box(chimney, BRICK_COLOURS[0])
     draw_masonry(canvas, chimney, (0.34, 0.13), generator)
-    canvas.fill_box(chimney._replace(bottom=chimney.top).expand(0.06), STONE_COLOUR)
+    canvas.fill_box(chimney._replace(bottom=chimney.top).add_margin(0.06), STONE_COLOUR)
     roof = Box(wall.left - 0.1, wall.top, wall.right + 0.1, RIDGE_HEIGHT_M)
     canvas.fill_box(roof, generator.choice(ROOF_COLOURS))
     draw_masonry(canvas, roof, (0.32, 0.21), generator)
@@ -58,8 +58,8 @@ def draw_roof(canvas: Canvas, wall: Box, generator: Random) -> None:
 
 def draw_glass(canvas: Canvas, glass: Box) -> None:
     left, bottom, right, top = glass
-    canvas.fill_box(glass.expand(0.11), SHADOW_COLOUR)
-    canvas.fill_box(glass.expand(0.08), TRIM_COLOUR)
+    canvas.fill_box(glass.add_margin(0.11), SHADOW_COLOUR)
+    canvas.fill_box(glass.add_margin(0.08), TRIM_COLOUR)
     canvas.fill_gradient(glass, "#7FA6C4", "#27394F")
     canvas.fill_polygon([(left, top), (right, top), (left, (bottom + top) / 2)], "#FFFFFF24")
 
@@ -94,7 +94,7 @@ def draw_door(canvas: Canvas, centre_x: float, colour: str) -> None:
 def draw_plate(canvas: Canvas, text: str, centre_x: float, bottom: float) -> None:
     size_m = 0.62 if text.isdigit() else 0.36
     plate = create_box(centre_x, bottom, measure_text_m(text, size_m) + 0.4, size_m + 0.08)
-    canvas.fill_rounded_box(plate.expand(0.05), TRIM_COLOUR, 0.14)
+    canvas.fill_rounded_box(plate.add_margin(0.05), TRIM_COLOUR, 0.14)
     canvas.fill_rounded_box(plate, "#16305C", 0.1)
     canvas.draw_text(text, plate._replace(top=plate.top + 0.06), size_m, TRIM_COLOUR)
 
@@ -119,7 +119,7 @@ def draw_front_garden(canvas: Canvas, left: float, right: float, generator: Rand
     garden_wall = Box(left, -0.4, right, 0.12)
     canvas.fill_box(garden_wall, BRICK_COLOURS[2])
     draw_masonry(canvas, garden_wall, (0.34, 0.13), generator)
-    canvas.fill_box(garden_wall._replace(bottom=garden_wall.top).expand(0.04), STONE_COLOUR)
+    canvas.fill_box(garden_wall._replace(bottom=garden_wall.top).add_margin(0.04), STONE_COLOUR)
 
 
 def draw_house_front(canvas: Canvas, house: HouseFront) -> None:

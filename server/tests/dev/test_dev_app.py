@@ -24,16 +24,13 @@ def test_style_refers_only_to_this_server(client):
     assert "mapbox://" not in response.text
 
 
-def test_street_level_tile_holds_roads_buildings_and_numbers(client, import_osm):
+@pytest.mark.parametrize("expected_text", [b"Front Street", b"building", b"221B"])
+def test_street_level_tile_holds_detail(client, import_osm, expected_text):
     osm_map = create_street_map()
     osm_map.add_square((20, -20), {"building": "house", "addr:housenumber": "221B"})
     import_osm(osm_map)
 
-    tile = client.get(TILE_PATH).content
-
-    assert b"Front Street" in tile
-    assert b"building" in tile
-    assert b"221B" in tile
+    assert expected_text in client.get(TILE_PATH).content
 
 
 def test_overview_tile_omits_residential_streets(client, import_osm):
