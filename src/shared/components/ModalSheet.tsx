@@ -8,6 +8,7 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type LayoutChangeEvent,
 } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -25,6 +26,9 @@ interface ModalSheetProps {
   header?: ReactNode;
   /** Stays visible while `children` scroll. */
   footer?: ReactNode;
+  /** Keeps a map behind the sheet readable: it is barely dimmed, and in landscape lies beside it. */
+  revealsMap?: boolean;
+  onLayout?: (event: LayoutChangeEvent) => void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -34,14 +38,17 @@ export function ModalSheet({
   title,
   header,
   footer,
+  revealsMap = false,
+  onLayout,
   onClose,
   children,
 }: ModalSheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   // Some backdrop always stays tappable: beside the sheet in landscape, otherwise above it.
-  const paddingTop = insets.top + (width > height ? 0 : sizes.touchTarget);
+  const paddingTop = insets.top + (isLandscape ? 0 : sizes.touchTarget);
   const { gesture, dragStyle } = useDragToClose(onClose);
   return (
     <Modal
@@ -54,7 +61,10 @@ export function ModalSheet({
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, revealsMap && styles.lightScrim, { paddingTop }]}
+        >
           <Pressable
             role="button"
             aria-label={t('common.close')}
@@ -62,7 +72,13 @@ export function ModalSheet({
             style={StyleSheet.absoluteFill}
           />
           <Animated.View
-            style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }, dragStyle]}
+            onLayout={onLayout}
+            style={[
+              styles.sheet,
+              revealsMap && isLandscape && [styles.dockedSheet, { marginLeft: insets.left }],
+              { paddingBottom: insets.bottom + spacing.sm },
+              dragStyle,
+            ]}
           >
             <GestureDetector gesture={gesture}>
               <View collapsable={false} style={styles.header}>
@@ -111,6 +127,7 @@ function useDragToClose(onClose: () => void) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  lightScrim: { backgroundColor: colors.lightScrim },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -122,6 +139,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accentBorder,
     backgroundColor: colors.background,
   },
+  dockedSheet: { maxWidth: sizes.dockedModalWidth, alignSelf: 'flex-start' },
   header: { paddingHorizontal: spacing.lg },
   content: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.sm, paddingHorizontal: spacing.lg },

@@ -8,6 +8,7 @@ export const colors = {
   handle: '#3C4C7A',
   hud: 'rgba(0, 8, 20, 0.94)',
   scrim: 'rgba(0, 4, 12, 0.64)',
+  lightScrim: 'rgba(0, 4, 12, 0.2)',
   text: '#FFFFFF',
   secondary: '#AAB4D4',
   muted: '#8E9AC0',
@@ -42,6 +43,7 @@ export const sizes = {
   touchTarget: 48,
   drivingTouchTarget: 56,
   dockedPanelWidth: 380,
+  dockedModalWidth: 496,
   maxContentWidth: 560,
 } as const;
 

@@ -14,7 +14,7 @@ import { useGuidance } from '../hooks/useGuidance';
 import {
   capitaliseSentence,
   formatAction,
-  formatDestinationSide,
+  formatDestinationName,
   formatExit,
   formatSignpost,
 } from '../text/instructions';
@@ -53,7 +53,12 @@ export const ManeuverCard = memo(function ManeuverCard({
             )}
           </View>
           {isDestination ? (
-            <RoadTitle title={formatDestinationSide(destination, maneuver.side)} />
+            <View style={styles.destination}>
+              <RoadTitle title={formatDestinationName(destination)} />
+              <AppText variant="emphasis" color="secondary">
+                {t(`guidance.card.sides.${maneuver.side ?? 'ahead'}`)}
+              </AppText>
+            </View>
           ) : (
             <NextRoad maneuver={maneuver} />
           )}
@@ -119,6 +124,12 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   text: { flex: 1 },
+  destination: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   distanceRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   distance: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

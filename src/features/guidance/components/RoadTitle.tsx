@@ -28,6 +28,6 @@ export function RoadTitle({ title, roadNumber }: RoadTitleProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flexShrink: 1, minWidth: 0 },
 });

@@ -22,14 +22,14 @@ import { NewDestinationChip } from './NewDestinationChip';
 interface StatusChipsProps {
   route: Route;
   includesHints: boolean;
-  /** A narrow area has room for the route's standing notices only while nothing is more urgent. */
-  isNarrow: boolean;
+  /** A small area has room for the route's standing notices only while nothing is more urgent. */
+  isCompact: boolean;
 }
 
 export const StatusChips = memo(function StatusChips({
   route,
   includesHints,
-  isNarrow,
+  isCompact,
 }: StatusChipsProps) {
   const [urgentHeight, handleUrgentLayout] = useMeasuredHeight();
   const hasUrgentChips = urgentHeight > 0;
@@ -43,7 +43,7 @@ export const StatusChips = memo(function StatusChips({
         <PositionChip />
         <DepartureChip />
       </View>
-      {!(isNarrow && hasUrgentChips) && (
+      {!(isCompact && hasUrgentChips) && (
         <View style={[styles.chips, hasUrgentChips && styles.lowerChips]}>
           <RouteChips route={route} />
         </View>

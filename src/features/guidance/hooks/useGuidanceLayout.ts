@@ -1,22 +1,23 @@
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
-import { spacing } from '../../../shared/constants/theme';
 import type { EdgePadding } from '../../../shared/services/mapView';
 import { useMapLayout } from '../../map/hooks/useMapLayout';
 import { useMeasuredHeight } from '../../map/hooks/useMeasuredHeight';
 import { ATTRIBUTION_HEIGHT } from '../components/DrivingControls';
 import type { CameraFrame } from '../utils/drivingCamera';
 
-/** Room for a card with lanes, so that the open sheet's switches stay put when lanes appear. */
-const RESERVED_CARD_HEIGHT = 200;
+/** Holds the card, a chip and the puck. It is fixed, so that the open sheet's switches stay put. */
+const HEIGHT_ABOVE_OPEN_SHEET = 236;
 const MIN_WIDE_MAP_AREA_WIDTH = 340;
 const STREET_PHOTO_HEIGHT = 104;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 
+export type OpenSheet = 'options' | 'share' | null;
+
 interface GuidanceLayout {
   isDocked: boolean;
   cardFrame: { top: number; left: number; width: number };
-  /** The part of the map between the card and the sheet, or beside them when they are docked. */
+  /** The part of the map that the card and the sheets leave uncovered. */
   mapArea: EdgePadding;
   /** A narrow area has its controls along its sides and the street photo at its top. */
   isMapAreaNarrow: boolean;
@@ -25,31 +26,57 @@ interface GuidanceLayout {
   handleCardLayout: LayoutHandler;
   handleChipsLayout: LayoutHandler;
   handleSummaryLayout: LayoutHandler;
+  handleShareSheetLayout: LayoutHandler;
 }
 
-export function useGuidanceLayout(): GuidanceLayout {
+export function useGuidanceLayout(openSheet: OpenSheet): GuidanceLayout {
   const { width, height } = useWindowDimensions();
-  const { isDocked, insets, panelFrame, getCoveredEdges } = useMapLayout();
+  const { isDocked, insets, panelFrame, getCoveredEdges, getModalCoveredEdges } = useMapLayout();
   const [cardHeight, handleCardLayout] = useMeasuredHeight();
   const [chipsHeight, handleChipsLayout] = useMeasuredHeight();
   const [summaryHeight, handleSummaryLayout] = useMeasuredHeight();
-  const mapArea = getCoveredEdges({
-    top: insets.top + cardHeight,
-    bottom: insets.bottom + summaryHeight,
-  });
-  const coveredEdges = { ...mapArea, top: mapArea.top + chipsHeight };
-  const openSheetTop = insets.top + Math.max(cardHeight, RESERVED_CARD_HEIGHT) + spacing.sm;
+  const [shareSheetHeight, handleShareSheetLayout] = useMeasuredHeight();
+  const top = insets.top + cardHeight;
+  const bottom = insets.bottom + summaryHeight;
+  const sheetDetailsHeight = Math.max(0, height - insets.top - HEIGHT_ABOVE_OPEN_SHEET - bottom);
+
+  function getMapArea(): EdgePadding {
+    switch (openSheet) {
+      case 'share':
+        return { ...getModalCoveredEdges(shareSheetHeight), top: isDocked ? insets.top : top };
+      case 'options':
+        // Docked options open beside the column, which leaves the gap between its two panels.
+        return isDocked
+          ? {
+              top,
+              bottom,
+              left: panelFrame.left,
+              right: width - panelFrame.left - panelFrame.width,
+            }
+          : getCoveredEdges({ top, bottom: bottom + sheetDetailsHeight });
+      case null:
+        return getCoveredEdges({ top, bottom });
+    }
+  }
+
+  const mapArea = getMapArea();
   const isMapAreaNarrow = width - mapArea.left - mapArea.right < MIN_WIDE_MAP_AREA_WIDTH;
-  const controlsHeight = ATTRIBUTION_HEIGHT + (isMapAreaNarrow ? 0 : STREET_PHOTO_HEIGHT);
   return {
     isDocked,
     cardFrame: { ...panelFrame, top: insets.top },
     mapArea,
     isMapAreaNarrow,
-    cameraFrame: { width, height, coveredEdges, controlsHeight },
-    sheetDetailsHeight: Math.max(0, height - openSheetTop - mapArea.bottom),
+    cameraFrame: {
+      width,
+      height,
+      coveredEdges: { ...mapArea, top: mapArea.top + chipsHeight },
+      controlsHeight: ATTRIBUTION_HEIGHT + (isMapAreaNarrow ? 0 : STREET_PHOTO_HEIGHT),
+      isSheetOpen: openSheet !== null,
+    },
+    sheetDetailsHeight,
     handleCardLayout,
     handleChipsLayout,
     handleSummaryLayout,
+    handleShareSheetLayout,
   };
 }

@@ -18,7 +18,7 @@ import { TripSummary } from '../components/TripSummary';
 import { getRemainingDistanceM } from '../core/selectors';
 import { useAndroidBackButton } from '../hooks/useAndroidBackButton';
 import { useGuidance } from '../hooks/useGuidance';
-import { useGuidanceLayout } from '../hooks/useGuidanceLayout';
+import { useGuidanceLayout, type OpenSheet } from '../hooks/useGuidanceLayout';
 
 const STREET_PHOTO_DISTANCE_M = 300;
 
@@ -38,14 +38,19 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [dialog, setDialog] = useState<'end' | 'share' | null>(null);
   const { isFollowing, stopFollowing, resumeFollowing } = useCameraFollowing();
-  const layout = useGuidanceLayout();
+  const areOptionsOpen = isSheetOpen && !hasArrived;
+  const openSheet = getOpenSheet(dialog === 'share', areOptionsOpen);
+  const layout = useGuidanceLayout(openSheet);
   const { isDocked, mapArea, isMapAreaNarrow } = layout;
-  const photo = isDestinationNear && <StreetPhoto destination={destination} variant="hud" />;
+  const hasRoomForChips = !openSheet || (openSheet === 'options' && !isDocked);
+  const photo = !openSheet && isDestinationNear && (
+    <StreetPhoto destination={destination} variant="hud" />
+  );
 
   const closeSheet = () => setIsSheetOpen(false);
   const closeDialog = () => setDialog(null);
   const requestEnd = () => (hasArrived ? endTrip() : setDialog('end'));
-  useAndroidBackButton(isSheetOpen && !hasArrived ? closeSheet : requestEnd);
+  useAndroidBackButton(areOptionsOpen ? closeSheet : requestEnd);
 
   return (
     <View style={styles.screen}>
@@ -61,19 +66,27 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
         />
       </AppMap>
       <View onLayout={layout.handleCardLayout} style={[styles.card, layout.cardFrame]}>
-        <ManeuverCard destination={destination} includesHints={!isDocked} />
+        <ManeuverCard destination={destination} includesHints={!isDocked && !openSheet} />
       </View>
       <View style={[styles.mapArea, mapArea]}>
         <View onLayout={layout.handleChipsLayout} style={styles.chips}>
-          <StatusChips route={route} includesHints={isDocked} isNarrow={isMapAreaNarrow} />
+          {hasRoomForChips && (
+            <StatusChips
+              route={route}
+              includesHints={isDocked}
+              isCompact={isMapAreaNarrow || areOptionsOpen}
+            />
+          )}
           {isMapAreaNarrow && photo && <View style={styles.topPhoto}>{photo}</View>}
         </View>
-        <DrivingControls
-          isNarrow={isMapAreaNarrow}
-          isFollowing={isFollowing}
-          onRecentre={resumeFollowing}
-          photo={!isMapAreaNarrow && photo}
-        />
+        {!openSheet && (
+          <DrivingControls
+            isNarrow={isMapAreaNarrow}
+            isFollowing={isFollowing}
+            onRecentre={resumeFollowing}
+            photo={!isMapAreaNarrow && photo}
+          />
+        )}
       </View>
       <TripSheet
         summary={
@@ -90,7 +103,9 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
         onOpenChange={setIsSheetOpen}
         onSummaryLayout={layout.handleSummaryLayout}
       />
-      {dialog === 'share' && <ShareLocationSheet onClose={closeDialog} />}
+      {dialog === 'share' && (
+        <ShareLocationSheet onLayout={layout.handleShareSheetLayout} onClose={closeDialog} />
+      )}
       {dialog === 'end' && (
         <ConfirmDialog
           title={t('guidance.end.title')}
@@ -103,6 +118,13 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
       )}
     </View>
   );
+}
+
+function getOpenSheet(isSharing: boolean, areOptionsOpen: boolean): OpenSheet {
+  if (isSharing) {
+    return 'share';
+  }
+  return areOptionsOpen ? 'options' : null;
 }
 
 const styles = StyleSheet.create({

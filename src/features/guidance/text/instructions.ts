@@ -31,11 +31,15 @@ export function formatSignpost({ signpostedDestination }: Maneuver): string {
   return signpostedDestination.split(/\s*,\s*/, MAX_SIGNPOSTED_PLACE_COUNT).join(', ');
 }
 
-/** Returns e.g. "Number 5, on the left": on its own street, the number is what the crew seeks. */
-export function formatDestinationSide({ label, street }: Place, side: Side | null): string {
+/** Returns e.g. "Number 5": on its own street, the number is what the crew seeks. */
+export function formatDestinationName({ label, street }: Place): string {
   const [, houseNumber, remainder] = /^(\d\S*) (.+)$/.exec(label) ?? [];
-  const name =
-    houseNumber && remainder === street ? t('guidance.houseNumber', { houseNumber }) : label;
+  return houseNumber && remainder === street ? t('guidance.houseNumber', { houseNumber }) : label;
+}
+
+/** Returns e.g. "Number 5, on the left". */
+export function formatDestinationSide(destination: Place, side: Side | null): string {
+  const name = formatDestinationName(destination);
   return t(`guidance.destinationSide.${side ?? 'ahead'}`, { name });
 }
 

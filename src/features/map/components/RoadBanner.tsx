@@ -46,6 +46,9 @@ function RoadAndHeading(): ReactElement {
   const headingDeg = usePositionStore(state => state.headingDeg);
   const road = usePositionStore(state => state.road);
   const roadText = usePositionStore(formatCurrentRoad);
+  const badge =
+    road?.name && road.roadNumber ? <RoadNumberBadge roadNumber={road.roadNumber} /> : null;
+  const isNameShort = roadText.length <= MAX_SHORT_NAME_LENGTH;
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.disc}>
@@ -67,10 +70,11 @@ function RoadAndHeading(): ReactElement {
           >
             {roadText}
           </AppText>
-          {road?.name && road.roadNumber ? <RoadNumberBadge roadNumber={road.roadNumber} /> : null}
+          {isNameShort && badge}
         </View>
-        <View style={[styles.line, styles.spread]}>
-          <AppText variant="emphasis" color="secondary">
+        <View style={styles.line}>
+          {!isNameShort && badge}
+          <AppText variant="emphasis" color="secondary" style={styles.heading}>
             {formatHeading(headingDeg)}
           </AppText>
           <FixAccuracy />
@@ -109,6 +113,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  spread: { justifyContent: 'space-between' },
+  heading: { flexGrow: 1 },
   name: { flexShrink: 1 },
 });

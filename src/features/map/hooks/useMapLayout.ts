@@ -32,7 +32,7 @@ export function useMapLayout(): MapLayout {
         : { ...insets, top: Math.max(top, insets.top), bottom: Math.max(bottom, insets.bottom) },
     getModalCoveredEdges: sheetHeight =>
       width > height
-        ? { ...insets, left: insets.left + sizes.maxContentWidth }
+        ? { ...insets, left: insets.left + sizes.dockedModalWidth }
         : { ...insets, bottom: sheetHeight },
   };
 }

@@ -1,5 +1,6 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Position } from '../../../shared/api/generated';
@@ -8,6 +9,7 @@ import { sizes, spacing } from '../../../shared/constants/theme';
 import { createPositionPlace } from '../../../shared/utils/places';
 import { useNetworkStore } from '../../../store/networkStore';
 import { usePositionStore } from '../../../store/positionStore';
+import { ShareLocationSheet } from '../../share/components/ShareLocationSheet';
 import { AppMap } from '../components/AppMap';
 import { FollowCamera } from '../components/FollowCamera';
 import { HudChip } from '../components/HudChip';
@@ -16,7 +18,6 @@ import { PositionPuck } from '../components/MapPuck';
 import { ModeChip } from '../components/ModeChip';
 import { PermissionPanel } from '../components/PermissionPanel';
 import { RoadBanner } from '../components/RoadBanner';
-import { ShareButton } from '../components/ShareButton';
 import { VehicleSwitcher } from '../components/VehicleSwitcher';
 import { useCameraFollowing } from '../hooks/useCameraFollowing';
 import { useMapLayout } from '../hooks/useMapLayout';
@@ -35,12 +36,17 @@ export function MapScreen(): ReactElement {
   const isRefused = usePositionStore(state => state.permission === 'refused');
   const hasFix = usePositionStore(state => state.fix !== null);
   const { isFollowing, stopFollowing, resumeFollowing } = useCameraFollowing();
-  const { isDocked, insets, panelFrame, getCoveredEdges } = useMapLayout();
+  const { isDocked, insets, panelFrame, getCoveredEdges, getModalCoveredEdges } = useMapLayout();
   const [bannerHeight, measureBanner] = useMeasuredHeight();
+  const [shareSheetHeight, measureShareSheet] = useMeasuredHeight();
+  const [isSharing, setIsSharing] = useState(false);
+  const tabBarHeight = use(BottomTabBarHeightContext) ?? 0;
 
-  // The tab bar already covers the bottom inset.
+  // The map ends at the tab bar, above the bottom inset and the foot of the share sheet.
   const bottom = isDocked ? 0 : CHIP_ROW_HEIGHT;
-  const covered = { ...getCoveredEdges({ top: bannerHeight, bottom }), bottom };
+  const covered = isSharing
+    ? getModalCoveredEdges(Math.max(0, shareSheetHeight - tabBarHeight))
+    : { ...getCoveredEdges({ top: bannerHeight, bottom }), bottom };
 
   useEffect(() => {
     void requestLocationPermission();
@@ -51,10 +57,15 @@ export function MapScreen(): ReactElement {
     navigation.navigate('DestinationPreview', { place });
   }
 
+  function openShareSheet(): void {
+    resumeFollowing();
+    setIsSharing(true);
+  }
+
   return (
     <View style={styles.screen}>
       <AppMap
-        attributionPosition={{ left: covered.left + MARGIN, bottom: bottom + spacing.sm }}
+        attributionPosition={{ left: covered.left + MARGIN, bottom: covered.bottom + spacing.sm }}
         onLongPress={previewDestination}
         onUserPan={stopFollowing}
         onViewportChange={setOverlayViewport}
@@ -65,7 +76,7 @@ export function MapScreen(): ReactElement {
         {isFocused && <PositionPuck />}
       </AppMap>
 
-      <View style={[styles.panels, panelFrame]}>
+      <View style={[styles.panels, panelFrame, isSharing && styles.hidden]}>
         <View
           onLayout={measureBanner}
           style={[styles.banner, { paddingTop: insets.top + spacing.sm }]}
@@ -81,7 +92,7 @@ export function MapScreen(): ReactElement {
         </View>
       </View>
 
-      {hasFix && (
+      {hasFix && !isSharing && (
         <View style={[styles.buttons, { right: insets.right + MARGIN, bottom: bottom + MARGIN }]}>
           <IconButton
             variant="hud"
@@ -90,8 +101,16 @@ export function MapScreen(): ReactElement {
             label={t('map.recentre')}
             onPress={resumeFollowing}
           />
-          <ShareButton />
+          <IconButton
+            variant="accent"
+            icon="share-variant"
+            label={t('map.shareLocation')}
+            onPress={openShareSheet}
+          />
         </View>
+      )}
+      {isSharing && (
+        <ShareLocationSheet onLayout={measureShareSheet} onClose={() => setIsSharing(false)} />
       )}
     </View>
   );
@@ -108,6 +127,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: MARGIN,
     pointerEvents: 'box-none',
   },
+  hidden: { display: 'none' },
   banner: { flexShrink: 1, gap: spacing.sm, pointerEvents: 'box-none' },
   chips: { flexDirection: 'row', gap: spacing.sm, pointerEvents: 'box-none' },
   buttons: { position: 'absolute', gap: MARGIN, pointerEvents: 'box-none' },

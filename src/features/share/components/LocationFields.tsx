@@ -12,7 +12,7 @@ import { formatNearbyAddress, type LocationCard } from '../locationCard';
 import { createLookup, type Lookup } from '../positionLookups';
 
 /** A sheet that is wider than two of these, as in landscape, shows two columns. */
-const MIN_FIELD_WIDTH = 240;
+const MIN_FIELD_WIDTH = 220;
 
 export function LocationFields({ card }: { card: LocationCard }): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm + 2,
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.raised,
   },

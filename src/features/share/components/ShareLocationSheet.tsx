@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { ModalSheet } from '../../../shared/components/ModalSheet';
 import { Notice } from '../../../shared/components/Notice';
@@ -17,28 +17,32 @@ import { ShareButtons } from './ShareButtons';
 
 const MAX_LARGE_NAME_LENGTH = 20;
 
+interface ShareLocationSheetProps {
+  onLayout?: (event: LayoutChangeEvent) => void;
+  onClose: () => void;
+}
+
 /** The crew's position, to read out, share or copy. Visible while mounted. */
-export function ShareLocationSheet({ onClose }: { onClose: () => void }): ReactElement {
+export function ShareLocationSheet(sheetProps: ShareLocationSheetProps): ReactElement {
   const { t } = useTranslation();
   const location = useCrewLocation();
 
   useEffect(() => getServices().crashReporter.addBreadcrumb('share.opened'), []);
 
   return location ? (
-    <LocationCardSheet location={location} onClose={onClose} />
+    <LocationCardSheet location={location} {...sheetProps} />
   ) : (
-    <ModalSheet title={t('map.shareLocation')} onClose={onClose}>
+    <ModalSheet title={t('map.shareLocation')} revealsMap {...sheetProps}>
       <Notice tone="caution" icon="crosshairs-question" message={t('share.noPosition')} />
     </ModalSheet>
   );
 }
 
-interface LocationCardSheetProps {
+interface LocationCardSheetProps extends ShareLocationSheetProps {
   location: CrewLocation;
-  onClose: () => void;
 }
 
-function LocationCardSheet({ location, onClose }: LocationCardSheetProps): ReactElement {
+function LocationCardSheet({ location, onLayout, onClose }: LocationCardSheetProps): ReactElement {
   const { t } = useTranslation();
   const card = useLocationCard(location);
   return (
@@ -46,6 +50,8 @@ function LocationCardSheet({ location, onClose }: LocationCardSheetProps): React
       title={t('map.shareLocation')}
       header={<CardHeader {...card} />}
       footer={<ShareButtons message={createLocationMessage(card)} onShared={onClose} />}
+      revealsMap
+      onLayout={onLayout}
       onClose={onClose}
     >
       {card.caution && <Notice tone="caution" message={t(`share.cautions.${card.caution}`)} />}

@@ -179,7 +179,7 @@ describe('on arrival', () => {
   );
 
   test('the card gives the side of the street', () => {
-    expect(screen.getByLabelText('Next turn')).toHaveTextContent(/ArrivedNumber 5, on the left/);
+    expect(screen.getByLabelText('Next turn')).toHaveTextContent(/ArrivedNumber 5On the left/);
   });
 
   test('Done ends the trip without a question', () => {

@@ -207,6 +207,16 @@ describe('controls', () => {
     expect(screen.getByText('51.46000, -2.58000')).toBeOnTheScreen();
   });
 
+  test('the camera keeps the vehicle above the share card', async () => {
+    await openMap();
+    await emitFix();
+    pressButton('Share location');
+    await advanceTime(0);
+    const layout = { height: 480 };
+    fireEvent(screen.getByText('Share location'), 'layout', { nativeEvent: { layout } });
+    expect(getCameraProps().target?.padding.bottom).toBe(480);
+  });
+
   test('the mode chip turns patient mode on', async () => {
     await openMap();
     pressButton('Mode: Standard');
