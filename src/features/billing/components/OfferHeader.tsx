@@ -5,17 +5,19 @@ import type { Entitlement } from '../../../shared/api/generated';
 import { AppText } from '../../../shared/components/AppText';
 import { BrandMark } from '../../../shared/components/BrandMark';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { useIsWindowShort } from '../../../shared/hooks/useIsWindowShort';
 import { formatEndDate } from '../utils/formatEndDate';
 
 type Situation = 'trialUnused' | 'grace' | 'trialEnded' | 'subscriptionEnded' | 'trialUsed';
 
 export function OfferHeader({ entitlement }: { entitlement: Entitlement }): ReactElement {
   const { t } = useTranslation();
+  const isWindowShort = useIsWindowShort();
   const situation = getSituation(entitlement);
   return (
     <View style={styles.header}>
-      <BrandMark size={56} />
-      <AppText role="heading" variant="headline" isCentred style={styles.title}>
+      {!isWindowShort && <BrandMark size={56} />}
+      <AppText role="heading" variant="headline" isCentred style={!isWindowShort && styles.title}>
         {t(`billing.offer.${situation}.title`)}
       </AppText>
       <AppText color="secondary" isCentred>

@@ -29,7 +29,7 @@ test('the preview shows the address, Clearway words and coordinates', async () =
   await openPreview();
 
   expect(screen.getByLabelText('Destination preview')).toHaveTextContent(
-    /204 Stapleton Road.*Easton.*oak\.lantern\.marble.*51\.46444, -2\.57043/,
+    /204 Stapleton Road.*Easton.*51\.46444, -2\.57043.*oak\.lantern\.marble/,
   );
 });
 

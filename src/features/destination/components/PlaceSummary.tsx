@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsWindowShort } from '../../../shared/hooks/useIsWindowShort';
 import { formatCoordinates } from '../../../shared/utils/geo';
 import { getAddressDetail } from '../../../shared/utils/places';
-import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import type { PlaceDetails } from '../hooks/usePlaceDetails';
 import { StreetPhoto } from './StreetPhoto';
 
@@ -19,41 +19,43 @@ export function PlaceSummary({ place, words }: PlaceDetails): ReactElement {
   const coordinates = formatCoordinates(place);
   const addressDetail = place.address === coordinates ? '' : getAddressDetail(place);
   return (
-    <View style={styles.summary}>
-      <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant={label.length > MAX_LARGE_TITLE_LENGTH ? 'action' : 'heading'}
-          numberOfLines={isCompact ? 2 : 3}
-        >
-          {label}
-        </AppText>
-        {addressDetail !== '' && (
-          <AppText color="secondary" numberOfLines={2}>
-            {addressDetail}
+    <>
+      <View style={styles.summary}>
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            variant={label.length > MAX_LARGE_TITLE_LENGTH ? 'action' : 'heading'}
+            numberOfLines={isCompact ? 2 : 3}
+          >
+            {label}
           </AppText>
-        )}
-        {(matchType === 'street' || matchType === 'postcode') && (
-          <AppText variant="captionStrong" color="exemption">
-            {t(`search.approximate.${matchType}`)}
-          </AppText>
-        )}
-        <View style={styles.words}>
-          <AppText variant="caption" color="muted">
-            {t('share.fields.words')}
-          </AppText>
-          <AppText variant="bodyStrong" color={words.value ? 'accent' : 'secondary'}>
-            {words.status === 'found' ? words.value : t(`share.lookups.${words.status}`)}
-          </AppText>
+          {addressDetail !== '' && (
+            <AppText color="secondary" numberOfLines={2}>
+              {addressDetail}
+            </AppText>
+          )}
+          {(matchType === 'street' || matchType === 'postcode') && (
+            <AppText variant="captionStrong" color="exemption">
+              {t(`search.approximate.${matchType}`)}
+            </AppText>
+          )}
+          {label !== coordinates && (
+            <AppText variant="caption" color="secondary">
+              {coordinates}
+            </AppText>
+          )}
         </View>
-        {label !== coordinates && (
-          <AppText variant="caption" color="secondary">
-            {coordinates}
-          </AppText>
-        )}
+        <StreetPhoto destination={place} variant="panel" />
       </View>
-      <StreetPhoto destination={place} variant="panel" />
-    </View>
+      <View style={styles.words}>
+        <AppText variant="caption" color="muted">
+          {t('share.fields.words')}
+        </AppText>
+        <AppText variant="bodyStrong" color={words.value ? 'accent' : 'secondary'}>
+          {words.status === 'found' ? words.value : t(`share.lookups.${words.status}`)}
+        </AppText>
+      </View>
+    </>
   );
 }
 
@@ -65,6 +67,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.xs + 2,
-    marginTop: spacing.xs,
+    marginTop: 2,
   },
 });

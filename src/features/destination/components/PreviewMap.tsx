@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Route } from '../../../shared/api/generated';
 import { IconButton } from '../../../shared/components/IconButton';
 import { sizes, spacing } from '../../../shared/constants/theme';
+import { useIsWindowShort } from '../../../shared/hooks/useIsWindowShort';
 import type { CameraTarget } from '../../../shared/services/mapView';
 import type { Place } from '../../../shared/types/place';
 import { AlternativeRouteLayer } from '../../map/components/AlternativeRouteLayer';
@@ -34,10 +35,16 @@ interface PreviewMapProps {
 export function PreviewMap({ destination, routes, panelHeight }: PreviewMapProps): ReactElement {
   const { t } = useTranslation();
   const { isFollowing, stopFollowing, resumeFollowing } = useCameraFollowing();
-  const covered = useMapLayout().getCoveredEdges({ top: 0, bottom: panelHeight });
+  const { isDocked, getCoveredEdges } = useMapLayout();
+  const isWindowShort = useIsWindowShort();
+  const covered = getCoveredEdges({ top: 0, bottom: panelHeight });
   const [chosenRoute, otherRoute] = routes;
   const overview: CameraTarget = {
-    bounds: getOverviewBounds(destination, routes),
+    // Above the panel of a small phone, both routes together would be too small to read.
+    bounds: getOverviewBounds(
+      destination,
+      isWindowShort && !isDocked ? routes.slice(0, 1) : routes,
+    ),
     padding: addMargin({ ...covered, top: covered.top + TOP_CLEARANCE }, ROUTE_MARGIN),
     durationMs: CAMERA_DURATION_MS,
     easing: 'ease',

@@ -10,10 +10,11 @@ import { useSheetDrag } from '../../guidance/hooks/useSheetDrag';
 import { useMapLayout } from '../../map/hooks/useMapLayout';
 
 interface PreviewPanelProps {
-  /** Replaces `children` while the panel is collapsed. */
+  /** Replaces `children` and `routes` while the panel is collapsed. */
   title: string;
   children: ReactNode;
-  /** Stays visible however much `children` scroll. */
+  /** Like `footer`, it stays in full view however much `children` scroll. */
+  routes: ReactNode;
   footer: ReactNode;
   onLayout: (event: LayoutChangeEvent) => void;
 }
@@ -22,6 +23,7 @@ interface PreviewPanelProps {
 export function PreviewPanel({
   title,
   children,
+  routes,
   footer,
   onLayout,
 }: PreviewPanelProps): ReactElement {
@@ -33,6 +35,7 @@ export function PreviewPanel({
     openHeight: 0,
     onOpenChange: setIsOpen,
   });
+  const isExpanded = isOpen || isDocked;
   return (
     <View style={[styles.frame, panelFrame, { top: insets.top }]}>
       <View
@@ -65,12 +68,15 @@ export function PreviewPanel({
             </View>
           </GestureDetector>
         )}
-        {(isOpen || isDocked) && (
+        {isExpanded && (
           <ScrollView tabIndex={0} persistentScrollbar contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         )}
-        <View style={styles.footer}>{footer}</View>
+        <View style={styles.footer}>
+          {isExpanded && routes}
+          {footer}
+        </View>
       </View>
     </View>
   );
@@ -91,6 +97,6 @@ const styles = StyleSheet.create({
   // Reaches into the content, so that the handle is a full-size touch target.
   overlappingToggle: { alignSelf: 'center', marginBottom: -spacing.xl, zIndex: 1 },
   toggle: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
-  content: { gap: spacing.sm + 2, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm + 2, paddingTop: spacing.sm + 2, paddingHorizontal: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
 });

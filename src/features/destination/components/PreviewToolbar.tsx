@@ -43,7 +43,7 @@ function RouteOptionsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { patientMode, avoidTraffic } = useTripStore();
   return (
-    <ModalSheet title={t('destination.options.title')} onClose={onClose}>
+    <ModalSheet title={t('destination.options.title')} revealsMap onClose={onClose}>
       <RowGroup>
         <ToggleRow
           icon="bed"

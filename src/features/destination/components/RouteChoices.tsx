@@ -6,9 +6,9 @@ import type { Route } from '../../../shared/api/generated';
 import { AppText } from '../../../shared/components/AppText';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { useIsWindowShort } from '../../../shared/hooks/useIsWindowShort';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { useClock } from '../../map/hooks/useClock';
-import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import type { RoutePlan } from '../hooks/useRoutePlan';
 import { hasTwoRoutes, type RouteChoice } from '../utils/routeChoice';
 

@@ -13,7 +13,7 @@ import { openLocationSettings } from '../../map/position/locationPermission';
 import type { RouteProblem } from '../hooks/useRoutePlan';
 
 /** Close to the height of the route cards and one note, which replace the spinner. */
-const PENDING_HEIGHT = 132;
+const PENDING_HEIGHT = 116;
 
 const PROBLEM_ICONS: Record<RouteProblem, IconName> = {
   permissionRefused: 'map-marker-off-outline',

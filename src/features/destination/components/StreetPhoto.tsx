@@ -92,7 +92,7 @@ function Placeholder({ reason }: { reason: keyof typeof PLACEHOLDERS }): ReactEl
   const { icon, textKey } = PLACEHOLDERS[reason];
   return (
     <>
-      <Icon name={icon} size={28} color="secondary" />
+      <Icon name={icon} size={24} color="secondary" />
       <AppText variant="caption" color="secondary" isCentred>
         {t(textKey)}
       </AppText>
@@ -103,7 +103,7 @@ function Placeholder({ reason }: { reason: keyof typeof PLACEHOLDERS }): ReactEl
 const styles = StyleSheet.create({
   tile: {
     width: 112,
-    minHeight: 92,
+    minHeight: 72,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radii.card,

@@ -37,6 +37,15 @@ function DestinationPreview({ destination }: { destination: Place }): ReactEleme
       />
       <PreviewPanel
         title={destination.label}
+        routes={
+          <>
+            {(status === 'locating' || status === 'loading') && <PendingRoutes status={status} />}
+            {status === 'failed' && <RouteProblemMessage problem={planState.problem} />}
+            {status === 'ready' && (
+              <RouteChoices plan={planState.plan} choice={choice} onChoose={setChoice} />
+            )}
+          </>
+        }
         footer={
           <>
             {status === 'ready' && <RouteNoteList plan={planState.plan} choice={choice} />}
@@ -46,11 +55,6 @@ function DestinationPreview({ destination }: { destination: Place }): ReactEleme
         onLayout={measurePanel}
       >
         <PlaceSummary {...details} />
-        {(status === 'locating' || status === 'loading') && <PendingRoutes status={status} />}
-        {status === 'failed' && <RouteProblemMessage problem={planState.problem} />}
-        {status === 'ready' && (
-          <RouteChoices plan={planState.plan} choice={choice} onChoose={setChoice} />
-        )}
       </PreviewPanel>
     </View>
   );

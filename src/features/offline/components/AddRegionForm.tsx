@@ -1,25 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { DiscardChangesGuard } from '../../../shared/components/DiscardChangesGuard';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsWindowShort } from '../../../shared/hooks/useIsWindowShort';
 import type { BoundingBox } from '../../../shared/utils/geo';
 import { useRegionEstimate } from '../hooks/useRegionEstimate';
 import { addRegion } from '../regionActions';
 import { EstimateSummary } from './EstimateSummary';
 import { RegionNameField } from './RegionNameField';
 
-/** A shorter window needs the space for the map. */
-const MIN_WINDOW_HEIGHT_WITH_HEADING = 720;
-
 /** `bbox` is null while the box or the map is moving. */
 export function AddRegionForm({ bbox }: { bbox: BoundingBox | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort();
   const { state, suggestedName, retryEstimate } = useRegionEstimate(bbox);
   const [typedName, setTypedName] = useState<string | null>(null);
   const [isAdded, setIsAdded] = useState(false);
@@ -42,7 +40,7 @@ export function AddRegionForm({ bbox }: { bbox: BoundingBox | null }): ReactElem
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {height >= MIN_WINDOW_HEIGHT_WITH_HEADING && (
+      {!isWindowShort && (
         <View>
           <AppText role="heading" variant="heading">
             {t('offline.addRegion')}
