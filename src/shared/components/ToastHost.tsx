@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   toast: {
     flexShrink: 1,
     maxWidth: sizes.dockedPanelWidth,
+    borderColor: colors.muted,
     backgroundColor: colors.raised,
     boxShadow: shadows.overMap,
   },

@@ -3,6 +3,7 @@ import { placeSchema, type Place } from '../types/place';
 import { formatCoordinates } from './geo';
 
 const POSTCODE_SPACE_PATTERN = / (?=\d[A-Z]{2}$)/;
+const COORDINATES_SPACE_PATTERN = / (?=-?\d+\.\d{5}$)/;
 const NO_BREAK_SPACE = '\u00a0';
 
 export function createResultPlace(result: PlaceResult): Place {
@@ -27,7 +28,9 @@ export function createPositionPlace({ lat, lon }: Position, fields: Partial<Plac
 /** Returns what the address adds to the label, for display: "Easton, BS5 0NY". It can be empty. */
 export function getAddressDetail({ label, address }: Place): string {
   const detail = address.startsWith(label) ? address.slice(label.length) : address;
-  return preventPostcodeWrap(detail.replace(/^, /, ''));
+  return preventPostcodeWrap(
+    detail.replace(/^, /, '').replace(COORDINATES_SPACE_PATTERN, NO_BREAK_SPACE),
+  );
 }
 
 /** Keeps the postcode at the end of `address` on one line. */

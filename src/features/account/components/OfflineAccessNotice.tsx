@@ -9,5 +9,7 @@ export function OfflineAccessNotice(): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useNetworkStore(state => state.isOnline);
   const date = formatDate(useEntitlementStore(getCacheExpiryTime));
-  return isOnline ? null : <Notice icon="wifi-off" message={t('account.offline', { date })} />;
+  return isOnline ? null : (
+    <Notice icon="cloud-off-outline" message={t('account.offline', { date })} />
+  );
 }

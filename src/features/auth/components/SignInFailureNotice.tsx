@@ -8,7 +8,7 @@ export function SignInFailureNotice({ failure }: { failure: SignInFailure }): Re
   return (
     <Notice
       tone="caution"
-      icon={failure === 'no_connection' ? 'wifi-off' : undefined}
+      icon={failure === 'no_connection' ? 'cloud-off-outline' : undefined}
       message={t(`auth.failures.${failure}`)}
     />
   );

@@ -37,7 +37,7 @@ export function SsoResultScreen(): ReactElement {
         </AskAdministratorMessage>
       ) : (
         <StateMessage
-          icon={progress.failure === 'no_connection' ? 'wifi-off' : 'shield-alert-outline'}
+          icon={progress.failure === 'no_connection' ? 'cloud-off-outline' : 'shield-alert-outline'}
           iconColor="exemption"
           title={t('auth.work.failed')}
           message={t(`auth.failures.${progress.failure}`)}

@@ -20,7 +20,11 @@ export function RetryCheckButton(): ReactElement {
         onPress={() => check.mutate()}
       />
       {isConnectionError(check.error) ? (
-        <Notice tone="caution" icon="wifi-off" message={t('billing.failures.no_connection')} />
+        <Notice
+          tone="caution"
+          icon="cloud-off-outline"
+          message={t('billing.failures.no_connection')}
+        />
       ) : (
         hasSettled && <Notice message={t('billing.refused.unchanged')} />
       )}

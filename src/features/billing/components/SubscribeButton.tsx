@@ -27,7 +27,7 @@ export function SubscribeButton({
   });
 
   if (!isOnline) {
-    return <Notice tone="caution" icon="wifi-off" message={t('billing.offline')} />;
+    return <Notice tone="caution" icon="cloud-off-outline" message={t('billing.offline')} />;
   }
   if (!entitlement.purchaseAvailable || !(isPending || status?.isAvailable)) {
     return <Notice icon="cart-off" message={t('billing.failures.purchase_unavailable')} />;

@@ -33,7 +33,7 @@ export function PaywallScreen(): ReactElement {
       )}
       {reason?.kind === 'unverified' && (
         <StateMessage
-          icon={reason.cause === 'clockSetBack' ? 'clock-alert-outline' : 'wifi-off'}
+          icon={reason.cause === 'clockSetBack' ? 'clock-alert-outline' : 'cloud-off-outline'}
           iconColor="exemption"
           title={t('billing.unverified.title')}
           message={t(`billing.unverified.${reason.cause}`)}

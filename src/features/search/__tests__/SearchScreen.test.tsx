@@ -138,7 +138,7 @@ describe('text search', () => {
   test('Retry repeats a refused search', async () => {
     services.server.setReply(SEARCH, createErrorReply(429, 'rate_limited'));
     await searchFor('204 stapleton');
-    await screen.findByText('Search didn’t work');
+    await screen.findByText('Search did not work');
     services.server.setReply(SEARCH, createSearchReply({}));
 
     await pressButton('Retry');

@@ -23,10 +23,10 @@ import { loadHospitals } from '../loadHospitals';
 import { getKindIcon } from '../utils/placeKinds';
 
 const PROBLEM_ICONS = {
-  noPosition: 'crosshairs-question',
-  offline: 'cloud-off-outline',
-  failed: 'alert-circle-outline',
-  none: 'hospital-box-outline',
+  noPosition: { icon: 'crosshairs-question', iconColor: 'exemption' },
+  offline: { icon: 'cloud-off-outline', iconColor: 'exemption' },
+  failed: { icon: 'alert-circle-outline', iconColor: 'danger' },
+  none: { icon: 'hospital-box-outline', iconColor: 'accent' },
 } as const;
 
 interface HospitalListProps {
@@ -42,11 +42,11 @@ function HospitalProblem({ problem, onRetry }: HospitalProblemProps): ReactEleme
   const { t } = useTranslation();
   return (
     <StateMessage
-      icon={PROBLEM_ICONS[problem]}
+      {...PROBLEM_ICONS[problem]}
       title={t(`search.hospitals.${problem}.title`)}
       message={t(`search.hospitals.${problem}.message`)}
     >
-      {onRetry && <Button label={t('common.retry')} onPress={onRetry} />}
+      {onRetry && <Button icon="refresh" label={t('common.retry')} onPress={onRetry} />}
     </StateMessage>
   );
 }

@@ -27,12 +27,13 @@ function PlaceSubtitle({ place }: { place: UserPlace }): ReactElement {
   const { matchType } = place;
   const detail = place.customName ? place.address : getAddressDetail(place);
   if (matchType === 'street' || matchType === 'postcode') {
+    // The warning comes first, where a long address cannot truncate it.
     return (
       <>
-        {detail && detail + SEPARATOR}
         <AppText variant="captionStrong" color="exemption">
           {t(`search.approximate.${matchType}`)}
         </AppText>
+        {detail && SEPARATOR + detail}
       </>
     );
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -39,10 +39,10 @@ export function ProblemMessage({
       />
     );
   }
-  const action =
+  const action: ComponentProps<typeof Button> =
     problem === 'wordsNotFound'
-      ? { label: t('search.searchAsText'), onPress: onSearchAsText }
-      : { label: t('common.retry'), onPress: onRetry };
+      ? { icon: 'magnify', label: t('search.searchAsText'), onPress: onSearchAsText }
+      : { icon: 'refresh', label: t('common.retry'), onPress: onRetry };
   return (
     <View style={styles.message}>
       <StateMessage
@@ -50,7 +50,7 @@ export function ProblemMessage({
         title={t(`search.problems.${problem}.title`)}
         message={t(`search.problems.${problem}.message`)}
       >
-        {problem !== 'noMatch' && <Button variant="secondary" {...action} />}
+        {problem !== 'noMatch' && <Button {...action} />}
       </StateMessage>
     </View>
   );
