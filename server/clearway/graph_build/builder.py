@@ -23,7 +23,7 @@ from clearway.graph_build.output import compute_bounds, create_entries, create_t
 from clearway.graph_build.relations import RelationResolver
 from clearway.graph_build.sequences import restrict_sequences
 from clearway.graph_build.tables import InternTable, RuleTable
-from clearway.graph_build.turns import create_turns, drop_needless_u_turns, index_turns
+from clearway.graph_build.turns import create_turns, drop_redundant_u_turns, index_turns
 from clearway.road_rules.lanes import MarkedLane
 from clearway.road_rules.restrictions import Effect
 from clearway.routing import graph_format
@@ -56,7 +56,7 @@ def build_graph(osm_path: Path, output_directory: Path) -> GraphSummary:
     humps = locate_humps(network)
     edges, turns = connect_edges(create_edges(network, humps, rules), network, roads, rules)
     landmarks, landmark_unit_ds = compute_landmarks(edges, turns, network.points)
-    turns = drop_needless_u_turns(edges, turns)
+    turns = drop_redundant_u_turns(edges, turns)
     index_turns(edges, turns)
 
     text_bytes, text_offsets = encode_texts(roads.texts.values)

@@ -90,7 +90,7 @@ def compute_durations_ds(edges: Records, turns: Records) -> Integers:
     return durations_ds
 
 
-def drop_needless_u_turns(edges: Records, turns: Records) -> Records:
+def drop_redundant_u_turns(edges: Records, turns: Records) -> Records:
     """Drop the U-turns that no cheapest route makes, which spares a search a label for each.
 
     Driving along an edge and back gains something only if some turn at its start is restricted, or
@@ -101,8 +101,12 @@ def drop_needless_u_turns(edges: Records, turns: Records) -> Records:
     is_duplicate = has_flag(edges, EdgeFlag.DUPLICATE)
     is_constrained = (turns["rule"] != 0) | (turns["arm_count"] == 2)
     is_constrained |= is_duplicate[from_edges] | is_duplicate[to_edges]
-    may_gain = np.isin(edges["start_vertex"], edges["end_vertex"][from_edges[is_constrained]])
-    return turns.compress(~is_u_turn | may_gain[from_edges] | turns["is_mini_roundabout"])
+    is_start_constrained = np.isin(
+        edges["start_vertex"], edges["end_vertex"][from_edges[is_constrained]]
+    )
+    return turns.compress(
+        ~is_u_turn | is_start_constrained[from_edges] | turns["is_mini_roundabout"]
+    )
 
 
 def index_turns(edges: Records, turns: Records) -> None:

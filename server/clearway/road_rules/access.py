@@ -105,8 +105,8 @@ def classify_ban(tags: Tags, direction: Direction, clause: Clause) -> Effect:
     if get_value(tags, "highway").startswith("motorway"):
         return Effect.CLOSED
     # A traffic filter bans motor vehicles or some hours. A plain access=no may be a locked site.
-    is_shut = get_value(tags, f"access:{direction}", "access") in {"no", "prohibited"}
-    return Effect.CLOSED if is_shut and clause.value != "permit" else Effect.LTN_FILTER
+    is_closed = get_value(tags, f"access:{direction}", "access") in {"no", "prohibited"}
+    return Effect.CLOSED if is_closed and clause.value != "permit" else Effect.LTN_FILTER
 
 
 def classify_clause(tags: Tags, direction: Direction, clause: Clause) -> Effect | None:

@@ -120,5 +120,5 @@ def get_barrier_and_access_restrictions(
         return
     for restriction in get_access_restrictions(tags, direction):
         # A gate enforces its ban physically, where a traffic filter has only a sign.
-        is_shut = barrier is not Barrier.NONE and restriction.effect is Effect.LTN_FILTER
-        yield replace(restriction, effect=Effect.CLOSED) if is_shut else restriction
+        is_closed = barrier is not Barrier.NONE and restriction.effect is Effect.LTN_FILTER
+        yield replace(restriction, effect=Effect.CLOSED) if is_closed else restriction

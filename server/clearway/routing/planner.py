@@ -80,10 +80,10 @@ def plan_route(context: SearchContext, request: RouteRequest) -> Plan:
 def plan_walk(plan: Plan) -> Plan:
     """Return a plan that leaves the vehicle at the start of `plan`, and covers it all on foot."""
     edge, start_dm, _ = plan.path.spans[0].tolist()
-    standstill = plan.path.steps[0]._replace(
+    empty_step = plan.path.steps[0]._replace(
         edge_effects=0, end_distance_dm=0, total_duration_ds=0, total_hump_count=0
     )
-    path = Path(0, np.array([Span(edge, start_dm, start_dm)]), [standstill])
+    path = Path(0, np.array([Span(edge, start_dm, start_dm)]), [empty_step])
     walk_dm = plan.path.distance_dm + plan.destination.shortfall_dm
     snaps = [snap._replace(distance_dm=walk_dm) for snap in plan.origin.snaps]
     return Plan(path, plan.origin, Endpoint(snaps, walk_dm))

@@ -76,7 +76,7 @@ export function planWalk({ path, origin, destination }: Plan): Plan {
   const span = getItemAt(path.spans, 0);
   const step = getItemAt(path.steps, 0);
   const totals = { distanceDm: 0, durationDs: 0, humpCount: 0 };
-  const standstill: Path = {
+  const emptyPath: Path = {
     ...totals,
     cost: 0,
     spans: [{ ...span, endDm: span.startDm }],
@@ -86,10 +86,10 @@ export function planWalk({ path, origin, destination }: Plan): Plan {
   const snap = origin.snaps.find(({ edge }) => edge === span.edge) ?? origin.snaps[0];
   const end: Endpoint = { snaps: [{ ...snap, distanceDm: walkDm }], shortfallDm: walkDm };
   return {
-    path: standstill,
+    path: emptyPath,
     origin,
     destination: end,
-    durationS: getDurationS(standstill, origin, end),
+    durationS: getDurationS(emptyPath, origin, end),
   };
 }
 
