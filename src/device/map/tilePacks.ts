@@ -76,11 +76,11 @@ async function startPack(
   onStatus: (status: PackStatus) => void,
   onError: (error: { message: string }) => void,
 ): Promise<void> {
-  const statusListener = (_pack: unknown, status: PackStatus): void => onStatus(status);
-  const errorListener = (_pack: unknown, error: { message: string }): void => onError(error);
+  const forwardStatus = (_pack: unknown, status: PackStatus): void => onStatus(status);
+  const forwardError = (_pack: unknown, error: { message: string }): void => onError(error);
   const existingPack = await offlineManager.getPack(name);
   if (existingPack) {
-    await offlineManager.subscribe(name, statusListener, errorListener);
+    await offlineManager.subscribe(name, forwardStatus, forwardError);
     await existingPack.resume();
     return;
   }
@@ -88,7 +88,7 @@ async function startPack(
   const southWest = [west, south];
   await offlineManager.createPack(
     { name, styleURL: styleUrl, bounds: [northEast, southWest], minZoom: 0, maxZoom },
-    statusListener,
-    errorListener,
+    forwardStatus,
+    forwardError,
   );
 }

@@ -10,7 +10,7 @@ const PREAMBLE_FIELD_COUNT = 4;
 const CACHED_NODE_COUNT = 512;
 
 /** Random access to a pack's file. */
-export interface PackReader {
+interface PackReader {
   /** The result is kept, so it must not be a buffer that a later call overwrites. */
   readBytes(offset: number, length: number): Uint8Array;
 }

@@ -22,7 +22,7 @@ export function doRegionsTouch(first: BoundingBox, second: BoundingBox): boolean
 }
 
 /** A `dataVersion` starts with the time of its import. */
-export function sortNewestFirst<Pack extends PackCoverage>(packs: Pack[]): Pack[] {
+function sortNewestFirst<Pack extends PackCoverage>(packs: Pack[]): Pack[] {
   return [...packs].sort((first, second) => second.dataVersion.localeCompare(first.dataVersion));
 }
 

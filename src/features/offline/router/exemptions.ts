@@ -1,7 +1,7 @@
 /** The exemptions that a path uses, one for each unbroken run. */
 
 import type { ExemptionKind, ExemptionUse } from '../../../shared/api/generated';
-import { toDegrees, toMetres } from './geometry';
+import { fromMicrodegrees, toMetres } from './geometry';
 import { Effect } from './graphFormat';
 import type { Step } from './steps';
 import { ALL_EXEMPTIONS, EXEMPTIONS, type Exemption } from './vehicleRules';
@@ -49,8 +49,8 @@ function describeRun({ exemption, firstStep: { start, road }, endDistanceDm }: R
   const startM = toMetres(start.distanceDm);
   return {
     kind: exemption.kind,
-    lat: toDegrees(start.point.lat),
-    lon: toDegrees(start.point.lon),
+    lat: fromMicrodegrees(start.point.lat),
+    lon: fromMicrodegrees(start.point.lon),
     description: roadName ? `${exemption.label} ${preposition} ${roadName}` : exemption.label,
     distanceFromStartM: startM,
     lengthM: toMetres(endDistanceDm) - startM,

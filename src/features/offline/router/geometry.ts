@@ -21,7 +21,7 @@ export function toMicrodegrees(degrees: number): number {
   return roundHalfUp(degrees * MICRODEGREES_PER_DEGREE);
 }
 
-export function toDegrees(microdegrees: number): number {
+export function fromMicrodegrees(microdegrees: number): number {
   return microdegrees / MICRODEGREES_PER_DEGREE;
 }
 
@@ -78,7 +78,7 @@ export function encodePolyline(graph: Graph, spans: Span[]): string {
   const onwardPoints = spans.flatMap(span => listOnwardPoints(graph, span));
   const points = onwardPoints.length > 0 ? [start, ...onwardPoints] : [start, start];
   return encode(
-    points.map(({ lat, lon }) => [toDegrees(lat), toDegrees(lon)]),
+    points.map(({ lat, lon }) => [fromMicrodegrees(lat), fromMicrodegrees(lon)]),
     POLYLINE_PRECISION,
   );
 }

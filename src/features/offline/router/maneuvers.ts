@@ -3,7 +3,7 @@
 import type { Maneuver, ManeuverType, Side, TurnSharpness } from '../../../shared/api/generated';
 import { getHeadingDeltaDeg } from '../../../shared/utils/geo';
 import { getItemAt } from '../../routing/sortedArrays';
-import { locateOffset, toDegrees, toMetres } from './geometry';
+import { locateOffset, fromMicrodegrees, toMetres } from './geometry';
 import type { Graph } from './Graph';
 import { EdgeFlag, TurnManeuver } from './graphFormat';
 import { createLaneHint } from './laneHints';
@@ -53,8 +53,8 @@ export function listManeuvers(graph: Graph, plan: Plan, mayUseBusLanes: boolean)
       roadName: road.name,
       roadNumber: road.number,
       distanceFromStartM: toMetres(entry.distanceDm),
-      lat: toDegrees(entry.point.lat),
-      lon: toDegrees(entry.point.lon),
+      lat: fromMicrodegrees(entry.point.lat),
+      lon: fromMicrodegrees(entry.point.lon),
       side,
       angleDeg,
       sharpness: getSharpness(angleDeg),
@@ -204,8 +204,8 @@ function createArrival(graph: Graph, { path, destination }: Plan, index: number)
     roadName: snap.name,
     roadNumber: snap.number,
     distanceFromStartM: toMetres(path.distanceDm),
-    lat: toDegrees(lat),
-    lon: toDegrees(lon),
+    lat: fromMicrodegrees(lat),
+    lon: fromMicrodegrees(lon),
     side: getSideOfStreet(snap),
     angleDeg: 0,
     sharpness: 'straight',

@@ -4,12 +4,13 @@
  */
 
 import type { Position } from '../../../shared/api/generated';
+import { toRadians } from '../../../shared/utils/math';
 import { RouteError } from '../../routing/routeError';
 import {
   locateOffset,
   orientOffset,
   roundHalfUp,
-  toDegrees,
+  fromMicrodegrees,
   toMicrodegrees,
   type Point,
 } from './geometry';
@@ -125,8 +126,8 @@ function createSnap(graph: Graph, projection: Projection): Snap {
 export function listSnaps(graph: Graph, { lat, lon }: Position, radiusDm: number): Snap[] {
   const point = { lat: toMicrodegrees(lat), lon: toMicrodegrees(lon) };
   const boxRadiusDm = radiusDm + SAME_POINT_TOLERANCE_DM;
-  const latRadius = toDegrees(boxRadiusDm / DM_PER_MICRODEGREE);
-  const lonRadius = toDegrees(boxRadiusDm / getLongitudeScale(point.lat));
+  const latRadius = fromMicrodegrees(boxRadiusDm / DM_PER_MICRODEGREE);
+  const lonRadius = fromMicrodegrees(boxRadiusDm / getLongitudeScale(point.lat));
   return graph
     .listEdges([lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius])
     .map(edge => projectOntoEdge(graph, edge, point))
@@ -169,7 +170,7 @@ export function isSamePoint(first: Snap, second: Snap): boolean {
 /** Returns the cosine of the angle between a snap and a heading, times UNIT_VECTOR_LENGTH². */
 export function getAlignment(snap: Snap, headingDeg: number): number {
   // Whole degrees and a rounded vector hide the differences between two libraries' sines.
-  const radians = (roundHalfUp(headingDeg) * Math.PI) / 180;
+  const radians = toRadians(roundHalfUp(headingDeg));
   return (
     snap.directionEast * roundHalfUp(Math.sin(radians) * UNIT_VECTOR_LENGTH) +
     snap.directionNorth * roundHalfUp(Math.cos(radians) * UNIT_VECTOR_LENGTH)

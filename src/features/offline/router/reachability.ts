@@ -69,12 +69,12 @@ export function probeApproach(traversal: Traversal): Approach {
   }
 
   let mainEdgeCount = 0;
-  for (let position = 0; position < queue.length + nextLayer.length; position++) {
-    if (position === queue.length) {
+  for (let queueIndex = 0; queueIndex < queue.length + nextLayer.length; queueIndex++) {
+    if (queueIndex === queue.length) {
       approach.outerLayer++;
       queue.push(...nextLayer.splice(0));
     }
-    const edge = queue[position]!;
+    const edge = queue[queueIndex]!;
     if (approach.layerByEdge.has(edge)) {
       continue;
     }

@@ -30,7 +30,7 @@ export const MAX_COST = UNREACHED_COST - 1;
 const EDGES_PER_BATCH = 500;
 const NOT_FOUND = Infinity;
 
-export interface SearchResult {
+interface SearchResult {
   cost: number;
   startIndex: number;
   endIndex: number;

@@ -1,10 +1,10 @@
 /** Evaluation of a graph's rule table for one vehicle at one local time. */
 
 import type { ExemptionKind, VehicleSpecification } from '../../../shared/api/generated';
-import { BoundedCache } from '../pack/BoundedCache';
 import { roundHalfUp } from './geometry';
 import type { Graph } from './Graph';
 import { Effect, type Period, type Restriction } from './graphFormat';
+import { getLocalTime } from './localTime';
 
 const WIDTH_MARGIN_CM = 20;
 const DATE_YEAR_FACTOR = 10_000;
@@ -28,21 +28,6 @@ export const EXEMPTIONS: Exemption[] = [
 ];
 
 export const ALL_EXEMPTIONS = combineEffects(EXEMPTIONS);
-
-/** Creating a format takes as long as a short route does. */
-const formatsByTimeZone = new BoundedCache(
-  1,
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    }),
-);
 
 function combineEffects(exemptions: Exemption[]): number {
   return exemptions.reduce((effects, { effect }) => effects | effect, 0);
@@ -89,17 +74,6 @@ function selectEffect(effect: number, allowedExemptions: number): number {
     return effect;
   }
   return effect & allowedExemptions || Effect.ACCESS_ONLY;
-}
-
-/** Returns a date whose UTC fields show the clock in `timeZone`, whatever the phone's own zone. */
-function getLocalTime(instant: Date, timeZone: string): Date {
-  const parts = formatsByTimeZone.getValue(timeZone).formatToParts(instant);
-  const getPart = (type: Intl.DateTimeFormatPartTypes) =>
-    Number(parts.find(part => part.type === type)?.value);
-  const monthIndex = getPart('month') - 1;
-  return new Date(
-    Date.UTC(getPart('year'), monthIndex, getPart('day'), getPart('hour'), getPart('minute')),
-  );
 }
 
 function isWithin(period: Period, localTime: Date): boolean {

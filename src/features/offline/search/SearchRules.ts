@@ -1,6 +1,6 @@
 import { isNumberWord } from './houseNumbers';
 
-export interface SearchRulesJson {
+interface SearchRulesJson {
   replacements: [pattern: string, template: string][];
   synonyms: Record<string, string>;
   genericWords: string[];

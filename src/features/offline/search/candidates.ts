@@ -1,6 +1,7 @@
 /** A place as a search reads it. */
 
 import type { PlaceResult, Position } from '../../../shared/api/generated';
+import { toRadians } from '../../../shared/utils/math';
 import type { GroupMember, PlaceGroup } from '../pack/packFormat';
 import type { RegionPack } from '../pack/RegionPack';
 
@@ -60,7 +61,7 @@ export function listMembers(
 
 /** Returns the server's equirectangular distance, so that places rank in the same order. */
 export function estimateDistanceM(start: Position, end: Position): number {
-  const eastDeg = (end.lon - start.lon) * Math.cos((start.lat * Math.PI) / 180);
+  const eastDeg = (end.lon - start.lon) * Math.cos(toRadians(start.lat));
   return Math.hypot(eastDeg, end.lat - start.lat) * METRES_PER_DEGREE;
 }
 
