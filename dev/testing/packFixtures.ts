@@ -5,7 +5,13 @@ import { join } from 'node:path';
 import { RegionPack } from '../../src/features/offline/pack/RegionPack';
 import { Graph } from '../../src/features/offline/router/Graph';
 import type { RouteComparison, Router } from '../../src/features/offline/router/service';
-import type { RouteRequest, TrafficStretch } from '../../src/shared/api/generated';
+import { findMatches, selectResults } from '../../src/features/offline/search/search';
+import type {
+  PlaceResult,
+  Position,
+  RouteRequest,
+  TrafficStretch,
+} from '../../src/shared/api/generated';
 import { getServices } from '../../src/shared/services/services';
 import { createRegion, useRegionStore } from '../../src/store/regionStore';
 
@@ -35,13 +41,25 @@ export function openPack(bytes: Uint8Array): RegionPack {
   return new RegionPack({ readBytes: (offset, length) => bytes.slice(offset, offset + length) });
 }
 
+function yieldControl(): Promise<void> {
+  return Promise.resolve();
+}
+
 export function createRouter(packName: string): Router {
   return {
     graph: new Graph([openPack(readPackBytes(packName))]),
     traffic: [],
-    yieldControl: () => Promise.resolve(),
+    yieldControl,
     createRouteId: () => 'route',
   };
+}
+
+export async function searchPack(
+  pack: RegionPack,
+  query: string,
+  bias: Position | null,
+): Promise<PlaceResult[]> {
+  return selectResults(await findMatches({ pack, bias, yieldControl }, query));
 }
 
 /** Makes the named packs the phone's only regions. A pack's path is `packs/NAME`. */

@@ -11,7 +11,14 @@ import numpy as np
 from clearway.graph_build.tables import Integers, Mask, expand_ranges
 from clearway.places.keys import CELL_COLUMN_COUNT, get_cell
 from clearway.region_packs.boxes import ROAD_MARGIN_M, Box, expand_box
-from clearway.region_packs.writer import PackWriter, TableRoot, TableRow, encode_arrays, encode_json
+from clearway.region_packs.writer import (
+    PackWriter,
+    TableRoot,
+    TableRow,
+    encode_arrays,
+    encode_json,
+    get_range_bounds,
+)
 from clearway.routing.graph import Graph
 from clearway.routing.graph_format import (
     EDGES_PER_BLOCK,
@@ -44,11 +51,6 @@ def list_pages(arrays: GraphArrays, box: Box) -> list[int]:
 
 def list_pack_pages(arrays: GraphArrays, region_box: Box) -> list[int]:
     return list_pages(arrays, expand_box(region_box, ROAD_MARGIN_M))
-
-
-def get_range_bounds(counts: Integers) -> Integers:
-    """Return `bounds` such that range `i` is from `bounds[i]` to `bounds[i + 1]`."""
-    return np.concatenate([[0], np.cumsum(counts, dtype=np.int64)])
 
 
 def get_page_points(arrays: GraphArrays, page: int) -> Records:

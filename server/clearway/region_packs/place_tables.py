@@ -14,15 +14,17 @@ from clearway.region_packs.writer import PackWriter, TableRoot
 
 ADDRESS_CELL_SIZE_DEG = 0.0025
 FETCHED_ROW_COUNT = 5_000
+KEY_SAMPLE_SIZE = 128
 
 GROUP_PLACES = text(Path(__file__).with_name("group_places.sql").read_text("utf-8"))
 KEY_ROWS = "place_keys JOIN place_groups USING (place_index) WHERE map_version_id = :map_version_id"
 # These positions only choose the nearest namesakes, so 10 m is precise enough.
-KEY_ENTRIES = """
-    json_agg(
-        json_build_array(id, tier, round(CAST(lat AS numeric), 4), round(CAST(lon AS numeric), 4))
-        ORDER BY id
-    )
+KEY_ENTRY = """
+    json_build_array(id, tier, round(CAST(lat AS numeric), 4), round(CAST(lon AS numeric), 4))
+"""
+# The hash spreads the sample of a tier over the region.
+KEY_SAMPLE = f"""
+    to_json((array_agg({KEY_ENTRY} ORDER BY tier, md5(CAST(id AS text))))[1:{KEY_SAMPLE_SIZE}])
 """
 GROUP_IDS = "array_agg(id ORDER BY id)"
 
@@ -30,9 +32,20 @@ GROUP_IDS = "array_agg(id ORDER BY id)"
 # sort as they do in JavaScript.
 STATEMENTS_BY_TABLE = {
     "placeGroups": "SELECT id, record FROM place_groups",
-    "placesByKey": f"SELECT key, {KEY_ENTRIES} FROM {KEY_ROWS} GROUP BY key",
+    "placesByKey": f"""
+        SELECT key, json_build_array(count(*), {KEY_SAMPLE}) FROM {KEY_ROWS} GROUP BY key
+    """,
     "placesByCellAndKey": f"""
-        SELECT cell || ' ' || key, {KEY_ENTRIES} FROM {KEY_ROWS} GROUP BY cell, key
+        SELECT cell || ' ' || key, json_agg({KEY_ENTRY} ORDER BY id) FROM {KEY_ROWS}
+        GROUP BY cell, key
+    """,
+    "placesByCommonKeyAndCell": f"""
+        SELECT key || ' ' || cell, json_agg({KEY_ENTRY} ORDER BY id)
+        FROM (
+            SELECT key, cell, id, tier, lat, lon, count(*) OVER (PARTITION BY key) AS entry_count
+            FROM {KEY_ROWS}
+        ) AS entries
+        WHERE entry_count > {KEY_SAMPLE_SIZE} GROUP BY key, cell
     """,
     "housesByParent": f"""
         SELECT street_index, {GROUP_IDS} FROM place_groups

@@ -13,12 +13,14 @@ import numpy as np
 from clearway.graph_build.tables import Integers
 
 # Raise it with any change to what a pack holds, here and in RegionPack.ts.
-PACK_FORMAT_VERSION = 1
+PACK_FORMAT_VERSION = 2
 MAGIC = b"CWPK"
 # The magic, the format version and the extent of the header.
 PREAMBLE = struct.Struct("<4sIII")
 ALIGNMENT_BYTES = 4
 TABLE_NODE_SIZE_BYTES = 2048
+# A key's quotes and comma, and the bound of its value.
+ROW_OVERHEAD_BYTES = 5
 
 TableRow = tuple[int | str, object]
 
@@ -59,6 +61,22 @@ def encode_arrays(arrays: Sequence[Integers]) -> bytes:
     )
 
 
+def get_range_bounds(counts: Integers) -> Integers:
+    """Return `bounds` such that range `i` is from `bounds[i]` to `bounds[i + 1]`."""
+    return np.concatenate([[0], np.cumsum(counts, dtype=np.int64)])
+
+
+def encode_node(rows: Mapping[int | str, bytes]) -> bytes:
+    """Keep each value's JSON apart, so that the phone parses only the values that it needs."""
+    return encode_arrays(
+        [
+            np.frombuffer(encode_json(list(rows)), np.uint8),
+            get_range_bounds(np.array([len(value) for value in rows.values()])),
+            np.frombuffer(b"".join(rows.values()), np.uint8),
+        ]
+    )
+
+
 class PackWriter:
     def __init__(self, file: BinaryIO) -> None:
         self._file = file
@@ -80,7 +98,7 @@ class PackWriter:
         while len(nodes) > 1:
             nodes = list(self._write_nodes(nodes))
             height += 1
-        return TableRoot(nodes[0][1] if nodes else self.write_json([]), height)
+        return TableRoot(nodes[0][1] if nodes else self.write_block(encode_node({})), height)
 
     def write_header(self, header: Mapping[str, object]) -> None:
         extent = self.write_json(header)
@@ -89,13 +107,13 @@ class PackWriter:
 
     def _write_nodes(self, rows: Iterable[TableRow]) -> Iterator[tuple[int | str, Extent]]:
         """Write one level of a tree, and yield the first key and the extent of each node."""
-        node: list[TableRow] = []
+        node: dict[int | str, bytes] = {}
         size_bytes = 0
-        for row in rows:
-            node.append(row)
-            size_bytes += len(encode_json(row))
+        for key, value in rows:
+            node[key] = encode_json(value)
+            size_bytes += len(str(key)) + len(node[key]) + ROW_OVERHEAD_BYTES
             if size_bytes >= TABLE_NODE_SIZE_BYTES:
-                yield node[0][0], self.write_json(node)
-                node, size_bytes = [], 0
+                yield next(iter(node)), self.write_block(encode_node(node))
+                node, size_bytes = {}, 0
         if node:
-            yield node[0][0], self.write_json(node)
+            yield next(iter(node)), self.write_block(encode_node(node))

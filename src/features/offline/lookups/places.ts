@@ -1,3 +1,4 @@
+import { isCancel } from 'axios';
 import type {
   HospitalResult,
   NearestAddress,
@@ -6,6 +7,7 @@ import type {
   RouteRequest,
 } from '../../../shared/api/generated';
 import { RouteError } from '../../routing/routeError';
+import { getItemAt } from '../../routing/sortedArrays';
 import { listInstalledPacks } from '../installedPacks';
 import { findTripPacks, listCoveringPacks } from '../pack/coverage';
 import { getNearestAddress, listEmergencyHospitals } from '../search/nearby';
@@ -27,10 +29,9 @@ export async function searchPacks(
   const yieldControl = createYieldControl(signal);
   const matches: Match[] = [];
   for (const installedPack of listInstalledPacks()) {
-    await yieldControl();
     const packMatches = await readPacks([installedPack], packs =>
-      packs.flatMap(pack => findMatches(pack, text, bias)),
-    ).catch(() => []);
+      findMatches({ pack: getItemAt(packs, 0), bias, yieldControl }, text),
+    ).catch(ignoreReadError);
     matches.push(...packMatches);
   }
   return selectResults(matches);
@@ -69,6 +70,13 @@ export function createHospitalLookup(query: HospitalQuery): Lookup<HospitalResul
     }
     return hospitals.sort((first, second) => first.durationS - second.durationS);
   };
+}
+
+function ignoreReadError(error: unknown): Match[] {
+  if (isCancel(error)) {
+    throw error;
+  }
+  return [];
 }
 
 function ignoreRouteError(error: unknown): undefined {

@@ -1,12 +1,13 @@
 import { parseJson } from './blocks';
 import { BoundedCache } from './BoundedCache';
 import type { Extent, PackHeader, TableName, TableRoot, TableRows } from './packFormat';
+import { TableNode, type TableKey } from './TableNode';
 
-export const PACK_FORMAT_VERSION = 1;
+export const PACK_FORMAT_VERSION = 2;
 /** "CWPK", read as a little-endian integer. */
 const MAGIC = 0x4b505743;
 const PREAMBLE_FIELD_COUNT = 4;
-/** A node is about 2 kB of JSON. */
+/** A node is about 2 kB. */
 const CACHED_NODE_COUNT = 512;
 
 /** Random access to a pack's file. */
@@ -20,15 +21,13 @@ export class UnsupportedPackError extends Error {
   override readonly name = 'UnsupportedPackError';
 }
 
-type TableKey = string | number;
-type TableNode = [key: TableKey, value: unknown][];
-
 /** An open pack. Opening reads only the header, and a lookup only one path of a table's tree. */
 export class RegionPack {
   readonly header: PackHeader;
   /** Keyed by the extent that a cached parent node, or the header, holds. */
-  private readonly nodes = new BoundedCache(CACHED_NODE_COUNT, (extent: Extent) =>
-    parseJson(this.readBlock(extent)),
+  private readonly nodes = new BoundedCache(
+    CACHED_NODE_COUNT,
+    (extent: Extent) => new TableNode(this.readBlock(extent)),
   );
 
   constructor(private readonly reader: PackReader) {
@@ -41,7 +40,7 @@ export class RegionPack {
           `found magic=${magic}, formatVersion=${formatVersion}`,
       );
     }
-    this.header = parseJson(this.readBlock([headerOffset, headerLength]));
+    this.header = this.readJson([headerOffset, headerLength]);
   }
 
   readBlock([offset, length]: Extent): Uint8Array {
@@ -53,21 +52,20 @@ export class RegionPack {
   }
 
   readJson<Value>(extent: Extent): Value {
-    return this.nodes.getValue(extent) as Value;
+    return parseJson(this.readBlock(extent));
   }
 
   findValue<Name extends TableName>(
     table: Name,
     key: TableRows[Name][0],
   ): TableRows[Name][1] | undefined {
-    let [extent, height] = this.header.tables[table];
-    for (; height > 0; height--) {
-      const children = this.readJson<[TableKey, Extent][]>(extent);
-      extent = children[findFloorIndex(children, key)]![1];
+    const root = this.header.tables[table];
+    let node = this.nodes.getValue(root[0]);
+    for (let height = root[1]; height > 0; height--) {
+      node = this.nodes.getValue(node.getValue(node.findFloorIndex(key)));
     }
-    const rows = this.readJson<TableRows[Name][]>(extent);
-    const row = rows[findFloorIndex(rows, key)];
-    return row?.[0] === key ? row[1] : undefined;
+    const index = node.findFloorIndex(key);
+    return node.keys[index] === key ? node.getValue(index) : undefined;
   }
 
   /** Yields the rows from `firstKey` onwards, in ascending order. */
@@ -78,32 +76,15 @@ export class RegionPack {
     return this.iterateSubtree<TableRows[Name]>(this.header.tables[table], firstKey);
   }
 
-  private *iterateSubtree<Row extends TableNode[number]>(
-    [extent, height]: TableRoot,
-    firstKey: TableKey,
-  ): Generator<Row> {
-    if (height === 0) {
-      yield* this.readJson<Row[]>(extent).filter(row => row[0] >= firstKey);
-      return;
-    }
-    const children = this.readJson<[TableKey, Extent][]>(extent);
-    for (const [, childExtent] of children.slice(findFloorIndex(children, firstKey))) {
-      yield* this.iterateSubtree<Row>([childExtent, height - 1], firstKey);
+  private *iterateSubtree<Row>([extent, height]: TableRoot, firstKey: TableKey): Generator<Row> {
+    const node = this.nodes.getValue(extent);
+    for (let index = node.findFloorIndex(firstKey); index < node.keys.length; index++) {
+      const key = node.keys[index]!;
+      if (height > 0) {
+        yield* this.iterateSubtree<Row>([node.getValue(index), height - 1], firstKey);
+      } else if (key >= firstKey) {
+        yield [key, node.getValue(index)] as Row;
+      }
     }
   }
-}
-
-/** Returns the index of the last row whose key is at most `key`, or 0 if there is none. */
-function findFloorIndex(node: TableNode, key: TableKey): number {
-  let lowIndex = 0;
-  let highIndex = node.length - 1;
-  while (lowIndex < highIndex) {
-    const middleIndex = (lowIndex + highIndex + 1) >> 1;
-    if (node[middleIndex]![0] <= key) {
-      lowIndex = middleIndex;
-    } else {
-      highIndex = middleIndex - 1;
-    }
-  }
-  return lowIndex;
 }

@@ -6,6 +6,14 @@ const MAX_ARGUMENT_COUNT = 8192;
 
 export type IntegerArray = Uint8Array | Uint16Array | Int32Array;
 
+type ArrayType = new (buffer: ArrayBufferLike, offset: number, length: number) => IntegerArray;
+
+const ARRAY_TYPES_BY_ITEM_SIZE: Record<number, ArrayType> = {
+  1: Uint8Array,
+  2: Uint16Array,
+  4: Int32Array,
+};
+
 /** Pack JSON is ASCII. This avoids TextDecoder, which Expo implements in JavaScript. */
 export function parseJson<Value>(bytes: IntegerArray): Value {
   let text = '';
@@ -22,23 +30,14 @@ export function readArrays<Name extends string>(
   names: readonly Name[],
 ): Record<Name, IntegerArray> {
   const view = new DataView(buffer);
+  const arrays: Record<string, IntegerArray> = {};
   let headerOffset = byteOffset;
-
-  function readNextArray(): IntegerArray {
+  for (const name of names) {
     const itemSize = view.getUint32(headerOffset, true);
     const length = view.getUint32(headerOffset + Uint32Array.BYTES_PER_ELEMENT, true);
     const offset = headerOffset + ARRAY_HEADER_SIZE_BYTES;
+    arrays[name] = new ARRAY_TYPES_BY_ITEM_SIZE[itemSize]!(buffer, offset, length);
     headerOffset = offset + Math.ceil((itemSize * length) / ALIGNMENT_BYTES) * ALIGNMENT_BYTES;
-    switch (itemSize) {
-      case Uint8Array.BYTES_PER_ELEMENT:
-        return new Uint8Array(buffer, offset, length);
-      case Uint16Array.BYTES_PER_ELEMENT:
-        return new Uint16Array(buffer, offset, length);
-      default:
-        return new Int32Array(buffer, offset, length);
-    }
   }
-
-  const entries = names.map(name => [name, readNextArray()]);
-  return Object.fromEntries(entries) as Record<Name, IntegerArray>;
+  return arrays;
 }

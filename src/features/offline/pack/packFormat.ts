@@ -32,13 +32,17 @@ export type PlaceGroup = [
 
 export type KeyEntry = [groupId: number, tier: number, lat: number, lon: number];
 
+/** How many places have a key, and all of them or a sample, lowest tier first. */
+export type KeySummary = [entryCount: number, sample: KeyEntry[]];
+
 /** The key and the value of each sorted table. */
 export interface TableRows {
   pages: [page: number, extents: { search: Extent; detail: Extent }];
   pagesByCell: [cell: number, pages: [page: number, bbox: BoundingBox][]];
   placeGroups: [groupId: number, group: PlaceGroup];
-  placesByKey: [key: string, entries: KeyEntry[]];
+  placesByKey: [key: string, summary: KeySummary];
   placesByCellAndKey: [cellAndKey: string, entries: KeyEntry[]];
+  placesByCommonKeyAndCell: [keyAndCell: string, entries: KeyEntry[]];
   housesByParent: [streetOrPostcodeIndex: number, groupIds: number[]];
   addressesByCell: [addressCell: number, groupIds: number[]];
   hospitals: [groupId: number, group: PlaceGroup];

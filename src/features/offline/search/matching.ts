@@ -41,18 +41,18 @@ export function sumQueryWeights(query: Query, wordIndexes: Iterable<number>): nu
 /** Returns the unused phrase that spells the most leading `words`, and the count of those. */
 function findPhrase(query: Query, words: string[], used: IndexSet): [Phrase, number] | null {
   const isUnused = ({ wordIndexes }: Phrase) => !wordIndexes.some(index => used.has(index));
-  for (let wordCount = Math.min(words.length, MAX_KEY_WORD_COUNT); wordCount > 0; wordCount--) {
-    const head = words.slice(0, wordCount - 1).join('');
-    const key = head + words[wordCount - 1];
+  let wordCount = Math.min(words.length, MAX_KEY_WORD_COUNT);
+  let key = words.slice(0, wordCount).join('');
+  const prefixes = query.prefixes.filter(item => key.startsWith(item.prefix));
+  for (; wordCount > 0; wordCount--) {
+    const headLength = key.length - words[wordCount - 1]!.length;
     const phrase =
       query.phrases.get(key)?.find(isUnused) ??
-      query.prefixes.find(
-        item =>
-          item.prefix.length > head.length && key.startsWith(item.prefix) && isUnused(item.phrase),
-      )?.phrase;
+      prefixes.find(item => item.prefix.length > headLength && isUnused(item.phrase))?.phrase;
     if (phrase) {
       return [phrase, wordCount];
     }
+    key = key.slice(0, headLength);
   }
   return null;
 }

@@ -5,7 +5,7 @@ import { createRuler, toLonLat } from '../../../shared/utils/geo';
 import { ADDRESS_CELL_SIZE_DEG, listCells } from '../pack/packFormat';
 import type { RegionPack } from '../pack/RegionPack';
 import { dropDuplicates, estimateDistanceM, listMembers, type Candidate } from './candidates';
-import { readGroups } from './placeIndex';
+import { readGroup } from './placeIndex';
 
 /** In a town the first is enough, and it holds a tenth of the houses. */
 const ADDRESS_RADII_M = [40, 250];
@@ -18,7 +18,7 @@ export function getNearestAddress(packs: RegionPack[], position: Position): Near
     const cells = listCells(bbox, ADDRESS_CELL_SIZE_DEG);
     const houses = packs.flatMap(pack => {
       const groupIds = cells.flatMap(cell => pack.findValue('addressesByCell', cell) ?? []);
-      return readGroups(pack, groupIds);
+      return [...new Set(groupIds)].flatMap(groupId => readGroup(pack, groupId));
     });
     const [nearest] = sortByDistance(houses, position);
     if (nearest && nearest.distanceM <= radiusM) {

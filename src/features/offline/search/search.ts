@@ -5,10 +5,10 @@
  */
 
 import type { PlaceResult, Position } from '../../../shared/api/generated';
-import type { RegionPack } from '../pack/RegionPack';
+import { flatMapInBatches } from './batches';
 import { dropDuplicates, type Candidate } from './candidates';
 import { listRelatedNumbers } from './houseNumbers';
-import { findHouses, findNamedPlaces } from './placeIndex';
+import { findHouses, findNamedPlaces, type PlaceSearch } from './placeIndex';
 import { Query } from './Query';
 import { Ranker, type Match } from './Ranker';
 import { SearchRules } from './SearchRules';
@@ -32,13 +32,14 @@ export function selectResults(matches: Match[]): PlaceResult[] {
  * Searches for the words as typed. If that leaves some unexplained, it corrects spellings and also
  * looks around the settlements and postcodes that the text names.
  */
-export function findMatches(pack: RegionPack, text: string, bias: Position | null): Match[] {
+export async function findMatches(search: PlaceSearch, text: string): Promise<Match[]> {
+  const { pack, bias } = search;
   const rules = new SearchRules(pack.readJson(pack.header.searchRules));
   const typedWords = rules.splitWords(text).slice(0, MAX_WORD_COUNT);
   const query = new Query(rules, typedWords);
-  const places = findQueryPlaces(pack, query, bias);
+  const places = await findQueryPlaces(search, query, bias);
   const ranker = new Ranker(query, places, bias);
-  const matches = rankPlaces(pack, ranker, places);
+  const matches = await rankPlaces(search, ranker, places);
   const [best] = matches;
   if (best && query.isExplainedBy(best.wordIndexes)) {
     return matches;
@@ -47,29 +48,39 @@ export function findMatches(pack: RegionPack, text: string, bias: Position | nul
   // Words that found a house need no second reading.
   const settledIndexes = best?.place.numberKeys.length ? best.wordIndexes : new Set<number>();
   const openWords = typedWords.filter((_word, index) => !settledIndexes.has(index));
-  const corrected = new Query(rules, typedWords, findCorrections(pack, rules, openWords));
+  const corrected = new Query(rules, typedWords, await findCorrections(search, rules, openWords));
   const newKeys = [...corrected.phrases.keys()].filter(key => !query.phrases.has(key));
   const openAreas = ranker.areas.filter(area => !isSubset(area.wordIndexes, settledIndexes));
-  const newPlaces = findNamedPlaces(pack, newKeys, [], bias);
+  const newPlaces = await findNamedPlaces(search, newKeys, [], bias);
   for (const area of sortMatches(openAreas).slice(0, MAX_AREA_COUNT)) {
-    newPlaces.push(...findQueryPlaces(pack, corrected, area.place));
+    newPlaces.push(...(await findQueryPlaces(search, corrected, area.place)));
   }
   if (newPlaces.length === 0) {
     return matches;
   }
   const placesById = new Map([...places, ...newPlaces].map(place => [place.id, place]));
   const allPlaces = [...placesById.values()];
-  return rankPlaces(pack, new Ranker(corrected, allPlaces, bias), allPlaces);
+  return rankPlaces(search, new Ranker(corrected, allPlaces, bias), allPlaces);
 }
 
-function findQueryPlaces(pack: RegionPack, query: Query, centre: Position | null): Candidate[] {
+function findQueryPlaces(
+  search: PlaceSearch,
+  query: Query,
+  centre: Position | null,
+): Promise<Candidate[]> {
   const prefixes = query.prefixes.map(({ prefix }) => prefix);
-  return findNamedPlaces(pack, [...query.phrases.keys()], prefixes, centre);
+  return findNamedPlaces(search, [...query.phrases.keys()], prefixes, centre);
 }
 
 /** Returns the matches among `places` and among their houses. */
-function rankPlaces(pack: RegionPack, ranker: Ranker, places: Candidate[]): Match[] {
-  const matches = sortMatches(places.flatMap(place => ranker.scorePlace(place) ?? []));
+async function rankPlaces(
+  { pack, yieldControl }: PlaceSearch,
+  ranker: Ranker,
+  places: Candidate[],
+): Promise<Match[]> {
+  const matches = sortMatches(
+    await flatMapInBatches(places, place => ranker.scorePlace(place) ?? [], yieldControl),
+  );
   const houseMatches = dropNoise(matches)
     .filter(hasHouseNumber)
     .slice(0, MAX_PARENT_COUNT)

@@ -1,6 +1,6 @@
 /** Spelling correction against the words of a pack's own names. It has no trigram matching. */
 
-import type { RegionPack } from '../pack/RegionPack';
+import type { PlaceSearch } from './placeIndex';
 import type { Corrections } from './Query';
 import { hasOnlyLetters, type SearchRules } from './SearchRules';
 import { listRange } from './sets';
@@ -47,11 +47,11 @@ function isCorrectable(rules: SearchRules, word: string): boolean {
 }
 
 /** Returns the canonical words that each of `typedWords` may be a misspelling of. */
-export function findCorrections(
-  pack: RegionPack,
+export async function findCorrections(
+  { pack, yieldControl }: PlaceSearch,
   rules: SearchRules,
   typedWords: string[],
-): Corrections {
+): Promise<Corrections> {
   const isKnown = (word: string) =>
     (word.length >= MIN_UNABBREVIATED_LENGTH && rules.synonyms.has(word)) ||
     pack.findValue('words', word) !== undefined;
@@ -70,5 +70,10 @@ export function findCorrections(
   }
 
   const words = typedWords.filter(word => isCorrectable(rules, word));
-  return new Map(words.slice(0, MAX_CORRECTED_WORD_COUNT).map(word => [word, correctWord(word)]));
+  const corrections: Corrections = new Map();
+  for (const word of words.slice(0, MAX_CORRECTED_WORD_COUNT)) {
+    await yieldControl();
+    corrections.set(word, correctWord(word));
+  }
+  return corrections;
 }

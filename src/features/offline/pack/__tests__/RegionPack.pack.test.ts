@@ -1,26 +1,25 @@
-import { openPack, readPackBytes } from '../../../../../dev/testing/packFixtures';
-import { findMatches } from '../../search/search';
+import { openPack, readPackBytes, searchPack } from '../../../../../dev/testing/packFixtures';
 import { PACK_FORMAT_VERSION, RegionPack, UnsupportedPackError } from '../RegionPack';
 
 const FORMAT_VERSION_OFFSET = 4;
 const townBytes = readPackBytes('town');
 
-function countReadBytes(readPack: (pack: RegionPack) => unknown): number {
+async function countReadBytes(readPack: (pack: RegionPack) => unknown): Promise<number> {
   let byteCount = 0;
   const readBytes = (offset: number, length: number) => {
     byteCount += length;
     return townBytes.subarray(offset, offset + length);
   };
-  readPack(new RegionPack({ readBytes }));
+  await readPack(new RegionPack({ readBytes }));
   return byteCount;
 }
 
-test('opening reads only the header', () => {
-  expect(countReadBytes(() => {})).toBeLessThan(1_000);
+test('opening reads only the header', async () => {
+  expect(await countReadBytes(() => {})).toBeLessThan(1_000);
 });
 
-test('a search reads a small part of the pack', () => {
-  const byteCount = countReadBytes(pack => findMatches(pack, '13 weir road', null));
+test('a search reads a small part of the pack', async () => {
+  const byteCount = await countReadBytes(pack => searchPack(pack, '13 weir road', null));
 
   expect(byteCount).toBeLessThan(townBytes.length / 10);
 });

@@ -3,11 +3,11 @@ import {
   openPack,
   readFixture,
   readPackBytes,
+  searchPack,
 } from '../../../../../dev/testing/packFixtures';
 import type { NearestAddress, PlaceResult, Position } from '../../../../shared/api/generated';
 import { zPlaceResult } from '../../../../shared/api/generated/zod.gen';
 import { getNearestAddress } from '../nearby';
-import { findMatches, selectResults } from '../search';
 
 const NO_ADDRESS_M = 1_000;
 
@@ -31,14 +31,20 @@ describe.each(IMPORTED_MAP_NAMES)('in %s', mapName => {
   const pack = openPack(readPackBytes(mapName));
   const { searches, nearestAddresses } = readFixture<PlaceCases>(`${mapName}-places`);
 
-  test.each(Object.entries(searches))("%s queries have the server's first result", (_, cases) => {
-    const answers = cases.map(({ request }) => {
-      const [place] = selectResults(findMatches(pack, request.query, request.biasPosition));
-      return summariseAnswer(request.query, place);
-    });
+  test.each(Object.entries(searches))(
+    "%s queries have the server's first result",
+    async (_, cases) => {
+      const answers = [];
+      for (const { request } of cases) {
+        const [place] = await searchPack(pack, request.query, request.biasPosition);
+        answers.push(summariseAnswer(request.query, place));
+      }
 
-    expect(answers).toEqual(cases.map(item => summariseAnswer(item.request.query, item.expected)));
-  });
+      expect(answers).toEqual(
+        cases.map(item => summariseAnswer(item.request.query, item.expected)),
+      );
+    },
+  );
 
   test("the nearest address is within a metre as near as the server's", () => {
     const differencesM = nearestAddresses.map(({ position, expected }) => {
