@@ -1,7 +1,7 @@
 import FlatQueue from 'flatqueue';
 
-/** A bucket spans 8 tenths of a second, which is less than most edges take. */
-const BUCKET_SHIFT = 3;
+/** A bucket spans 3.2 s. A wider one reopens more edges than it saves in heap operations. */
+const BUCKET_SHIFT = 5;
 
 /**
  * A priority queue of edges that orders them only by bucket. In an interpreter that is several
@@ -22,14 +22,21 @@ export class BucketQueue {
     }
   }
 
-  /** Removes the cheapest bucket and returns its edges, unless all cost more than `maxCost`. */
-  popBucket(maxCost: number): number[] | undefined {
+  /**
+   * Visits the edges of the cheapest bucket, with any that are pushed to it meanwhile, and returns
+   * their count. That is 0 once no edge costs `maxCost` or less.
+   */
+  drainBucket(maxCost: number, visitEdge: (edge: number) => void): number {
     const bucket = this.buckets.pop();
     if (bucket === undefined || bucket > maxCost >> BUCKET_SHIFT) {
-      return undefined;
+      return 0;
     }
-    const edges = this.edgesByBucket.get(bucket);
+    const edges = this.edgesByBucket.get(bucket)!;
+    let edgeCount = 0;
+    while (edgeCount < edges.length) {
+      visitEdge(edges[edgeCount++]!);
+    }
     this.edgesByBucket.delete(bucket);
-    return edges;
+    return edgeCount;
   }
 }

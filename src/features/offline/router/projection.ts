@@ -18,7 +18,7 @@ import type { Graph } from './Graph';
 import { DM_PER_MICRODEGREE, EdgeFlag, PAGE_MASK } from './graphFormat';
 
 const COVERAGE_RADIUS_DM = 20_000;
-const SEARCH_RADII_DM = [600, 2_500, 7_500, COVERAGE_RADIUS_DM];
+const SEARCH_RADII_DM = [600, 1_200, 2_500, 7_500, COVERAGE_RADIUS_DM];
 const RADIANS_PER_MICRODEGREE = Math.PI / 180_000_000;
 export const SAME_POINT_TOLERANCE_DM = 10;
 export const UNIT_VECTOR_LENGTH = 1000;
@@ -53,6 +53,13 @@ interface Projection {
   dy: number;
 }
 
+/** The scales are in decimetres per microdegree. */
+interface Circle extends Point {
+  radiusDm: number;
+  latScale: number;
+  lonScale: number;
+}
+
 export function compareSnaps(first: Snap, second: Snap): number {
   return (
     first.distanceDm - second.distanceDm ||
@@ -69,26 +76,29 @@ function getLongitudeScale(lat: number): number {
   return cosine * DM_PER_MICRODEGREE;
 }
 
-function projectOntoEdge(graph: Graph, edge: number, { lat, lon }: Point): Projection {
+/** Returns undefined if the edge is not in `circle`. */
+function projectOntoEdge(graph: Graph, edge: number, circle: Circle): Projection | undefined {
+  const { lat, lon, latScale, lonScale } = circle;
   const { firstPoints, pointCounts, pointLats, pointLons, pointOffsetsDm } =
     graph.getDetailPage(edge);
-  const firstPoint = firstPoints[edge & PAGE_MASK]!;
-  const lastPoint = firstPoint + pointCounts[edge & PAGE_MASK]! - 1;
-  const scale = getLongitudeScale(lat);
-  let closest = { edge, square: Infinity, pointOffset: 0, east: 0, north: 0, dx: 0, dy: 0 };
-  for (let point = firstPoint; point < lastPoint; point++) {
-    const x = (pointLons[point]! - lon) * scale;
-    const y = (pointLats[point]! - lat) * DM_PER_MICRODEGREE;
-    const dx = (pointLons[point + 1]! - pointLons[point]!) * scale;
-    const dy = (pointLats[point + 1]! - pointLats[point]!) * DM_PER_MICRODEGREE;
+  const index = edge & PAGE_MASK;
+  const lastPoint = firstPoints[index]! + pointCounts[index]! - 1;
+  let minSquare = circle.radiusDm * circle.radiusDm;
+  let closest;
+  for (let point = firstPoints[index]!; point < lastPoint; point++) {
+    const x = (pointLons[point]! - lon) * lonScale;
+    const y = (pointLats[point]! - lat) * latScale;
+    const dx = (pointLons[point + 1]! - pointLons[point]!) * lonScale;
+    const dy = (pointLats[point + 1]! - pointLats[point]!) * latScale;
     const fraction = Math.min(Math.max(-(x * dx + y * dy) / Math.max(dx * dx + dy * dy, 1), 0), 1);
     const east = x + fraction * dx;
     const north = y + fraction * dy;
     const square = east * east + north * north;
-    if (square < closest.square) {
+    if (square < minSquare) {
       const startDm = pointOffsetsDm[point]!;
       const pointOffset = startDm + fraction * (pointOffsetsDm[point + 1]! - startDm);
       closest = { edge, square, pointOffset, east, north, dx, dy };
+      minSquare = square;
     }
   }
   return closest;
@@ -124,13 +134,19 @@ function createSnap(graph: Graph, projection: Projection): Snap {
 
 /** Returns a snap for each edge within `radiusDm`, closest first. */
 export function listSnaps(graph: Graph, { lat, lon }: Position, radiusDm: number): Snap[] {
-  const point = { lat: toMicrodegrees(lat), lon: toMicrodegrees(lon) };
-  const boxRadiusDm = radiusDm + SAME_POINT_TOLERANCE_DM;
-  const latRadius = fromMicrodegrees(boxRadiusDm / DM_PER_MICRODEGREE);
-  const lonRadius = fromMicrodegrees(boxRadiusDm / getLongitudeScale(point.lat));
+  const circle = {
+    lat: toMicrodegrees(lat),
+    lon: toMicrodegrees(lon),
+    radiusDm: radiusDm + SAME_POINT_TOLERANCE_DM,
+    latScale: DM_PER_MICRODEGREE,
+    lonScale: getLongitudeScale(toMicrodegrees(lat)),
+  };
+  const latRadius = fromMicrodegrees(circle.radiusDm / circle.latScale);
+  const lonRadius = fromMicrodegrees(circle.radiusDm / circle.lonScale);
   return graph
     .listEdges([lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius])
-    .map(edge => projectOntoEdge(graph, edge, point))
+    .map(edge => projectOntoEdge(graph, edge, circle))
+    .filter(projection => projection !== undefined)
     .filter(projection => getDistanceDm(projection) <= radiusDm)
     .map(projection => createSnap(graph, projection))
     .sort(compareSnaps);

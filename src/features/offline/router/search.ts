@@ -49,30 +49,34 @@ export class LandmarkSearch {
   private readonly endEdges: Set<number>;
   private bestCost: number;
   private bestEndIndex = NOT_FOUND;
+  /** The page of the edge that is being settled, which is often that of the next one too. */
+  private pageIndex = NOT_FOUND;
+  private page!: SearchPage;
+  private pageLabels!: LabelPage;
 
   constructor(
     private readonly traversal: Traversal,
     private readonly approach: Approach,
     maxCost: number,
   ) {
-    const { graph, starts, ends } = traversal;
+    const { starts, ends } = traversal;
     this.estimateDuration = createEstimator(traversal);
     this.endEdges = new Set(ends.map(end => end.edge));
     this.bestCost = maxCost;
-    starts.forEach(({ edge, cost }, index) =>
-      this.relaxTurns(edge, graph.getSearchPage(edge), cost, index - starts.length),
-    );
+    starts.forEach(({ edge, cost }, index) => {
+      this.selectPage(edge >> PAGE_SHIFT);
+      this.relaxTurns(edge & PAGE_MASK, cost, index - starts.length);
+    });
   }
 
   /** Does a few milliseconds of work, and returns whether any is left. */
   advance(): boolean {
     for (let edgeCount = 0; edgeCount < EDGES_PER_BATCH;) {
-      const edges = this.queue.popBucket(this.bestCost);
-      if (!edges) {
+      const bucketSize = this.queue.drainBucket(this.bestCost, this.settleEdge);
+      if (bucketSize === 0) {
         return false;
       }
-      edges.forEach(this.settleEdge);
-      edgeCount += edges.length;
+      edgeCount += bucketSize;
     }
     return true;
   }
@@ -97,8 +101,18 @@ export class LandmarkSearch {
     };
   }
 
+  private selectPage(pageIndex: number): void {
+    this.pageIndex = pageIndex;
+    this.page = this.traversal.graph.searchPages.getValue(pageIndex)!;
+    this.pageLabels = this.labels.getPage(pageIndex);
+  }
+
   private readonly settleEdge = (edge: number): void => {
-    const { costs, isOpen } = this.labels.getPage(edge >> PAGE_SHIFT);
+    if (edge >> PAGE_SHIFT !== this.pageIndex) {
+      this.selectPage(edge >> PAGE_SHIFT);
+    }
+    const { page } = this;
+    const { costs, isOpen } = this.pageLabels;
     const index = edge & PAGE_MASK;
     if (!isOpen[index]) {
       return;
@@ -108,15 +122,16 @@ export class LandmarkSearch {
       this.recordArrival(edge, costs[index]!);
     }
     const { graph, costing } = this.traversal;
-    const page = graph.searchPages.getValue(edge >> PAGE_SHIFT)!;
     const hasExtraCost =
       costing.overrides.has(edge) ||
       (costing.humpPenaltyDs > 0 && page.humpBounds[index] !== page.humpBounds[index + 1]);
-    const edgeCost = hasExtraCost
-      ? getSpanCost(graph, costing, graph.getSpan(edge))
-      : page.durationsDs[index]!;
+    if (!hasExtraCost) {
+      this.relaxTurns(index, costs[index]! + page.durationsDs[index]!, edge);
+      return;
+    }
+    const edgeCost = getSpanCost(graph, costing, graph.getSpan(edge));
     if (edgeCost !== IMPASSABLE) {
-      this.relaxTurns(edge, page, costs[index]! + edgeCost, edge);
+      this.relaxTurns(index, costs[index]! + edgeCost, edge);
     }
   };
 
@@ -132,17 +147,17 @@ export class LandmarkSearch {
     });
   }
 
-  private relaxTurns(edge: number, page: SearchPage, costAtEnd: number, predecessor: number): void {
+  /** `index` is that of an edge in the selected page. */
+  private relaxTurns(index: number, costAtEnd: number, predecessor: number): void {
+    const { pageIndex, page, pageLabels } = this;
     const { graph, costing } = this.traversal;
     const { ruleEffects } = costing;
-    const index = edge & PAGE_MASK;
-    const labels = this.labels.getPage(edge >> PAGE_SHIFT);
     const endTurn = page.turnBounds[index + 1]!;
 
     for (let turn = page.turnBounds[index]!; turn < endTurn; turn++) {
       const target = page.turnTargets[turn]!;
-      const isOnSamePage = target >> PAGE_SHIFT === edge >> PAGE_SHIFT;
-      const targetLabels = isOnSamePage ? labels : this.labels.getPage(target >> PAGE_SHIFT);
+      const isOnSamePage = target >> PAGE_SHIFT === pageIndex;
+      const targetLabels = isOnSamePage ? pageLabels : this.labels.getPage(target >> PAGE_SHIFT);
       const targetIndex = target & PAGE_MASK;
       const knownCost = targetLabels.costs[targetIndex]!;
       if (knownCost <= costAtEnd) {
