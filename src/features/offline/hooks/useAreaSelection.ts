@@ -7,7 +7,13 @@ import { usePositionStore } from '../../../store/positionStore';
 import { useLastAreaStore } from '../../map/position/lastAreaStore';
 import { getBoundsCentre, UK_BOUNDS } from '../../map/utils/bounds';
 import { getPositionAt, getRectBounds, type ScreenProjection } from '../utils/screenProjection';
-import { fitRect, getRectCentre, type Point, type Rect } from '../utils/selectionRect';
+import {
+  centreRect,
+  getRectCentre,
+  isRectInside,
+  type Point,
+  type Rect,
+} from '../utils/selectionRect';
 
 export const SETTLE_DELAY_MS = 350;
 
@@ -36,15 +42,17 @@ export function useAreaSelection(frame: Rect): AreaSelection {
   const [bbox, setBbox] = useState<BoundingBox | null>(null);
   const rect = useSharedValue(createInitialRect(frame));
   const projectionRef = useRef(targetProjection);
+  // Anchored at the centre of the box, as it was when the map last rested.
+  const settledProjectionRef = useRef(targetProjection);
   const settleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const handleRectChange = useCallback(() => {
     setBbox(null);
     clearTimeout(settleTimerRef.current);
-    settleTimerRef.current = setTimeout(
-      () => setBbox(getRectBounds(projectionRef.current, rect.get())),
-      SETTLE_DELAY_MS,
-    );
+    settleTimerRef.current = setTimeout(() => {
+      settledProjectionRef.current = anchorAtCentre(projectionRef.current, rect.get());
+      setBbox(getRectBounds(projectionRef.current, rect.get()));
+    }, SETTLE_DELAY_MS);
   }, [rect]);
 
   const handleViewportChange = useCallback(
@@ -56,16 +64,23 @@ export function useAreaSelection(frame: Rect): AreaSelection {
   );
 
   useEffect(() => {
-    rect.set(fitRect(rect.get(), frame));
+    // When turning the phone displaces the box, the map follows, so the same area stays selected.
+    if (!isRectInside(rect.get(), frame)) {
+      const { rect: centredRect, scale } = centreRect(rect.get(), frame);
+      const { position, zoom } = settledProjectionRef.current;
+      const point = getRectCentre(centredRect);
+      settledProjectionRef.current = { position, point, zoom: zoom + Math.log2(scale) };
+      rect.set(centredRect);
+      setTargetProjection(settledProjectionRef.current);
+    }
     handleRectChange();
     return () => clearTimeout(settleTimerRef.current);
   }, [frame, handleRectChange, rect]);
 
   function changeZoom(zoomDelta: number): void {
-    const projection = projectionRef.current;
-    const point = getRectCentre(rect.get());
+    const projection = anchorAtCentre(projectionRef.current, rect.get());
     const zoom = clamp(projection.zoom + zoomDelta, MIN_ZOOM, MAX_ZOOM);
-    setTargetProjection({ position: getPositionAt(projection, point), point, zoom });
+    setTargetProjection({ ...projection, zoom });
   }
 
   const cameraTarget = useMemo(
@@ -73,6 +88,11 @@ export function useAreaSelection(frame: Rect): AreaSelection {
     [targetProjection, width, height],
   );
   return { rect, bbox, cameraTarget, handleRectChange, handleViewportChange, changeZoom };
+}
+
+function anchorAtCentre(projection: ScreenProjection, rect: Rect): ScreenProjection {
+  const point = getRectCentre(rect);
+  return { ...projection, position: getPositionAt(projection, point), point };
 }
 
 function createInitialRect(frame: Rect): Rect {

@@ -12,7 +12,7 @@ import { AddRegionToolbar, TOOLBAR_HEIGHT } from '../components/AddRegionToolbar
 import { RegionOutlines } from '../components/RegionOutlines';
 import { DrawingSurface, SelectionBox } from '../components/SelectionBox';
 import { useAreaSelection } from '../hooks/useAreaSelection';
-import { HANDLE_SIZE, type Rect } from '../utils/selectionRect';
+import { HANDLE_SIZE, MIN_SIDE_LENGTH, type Rect } from '../utils/selectionRect';
 
 /** Positions the box until the panel has been measured. */
 const ESTIMATED_PANEL_HEIGHT = 260;
@@ -77,7 +77,12 @@ export function AddRegionScreen(): ReactElement {
 function useFrame({ left, top, right, bottom }: EdgePadding): Rect {
   const { width, height } = useWindowDimensions();
   return useMemo(
-    () => ({ left, top, right: width - right, bottom: height - bottom }),
+    () => ({
+      left,
+      top,
+      right: Math.max(width - right, left + MIN_SIDE_LENGTH),
+      bottom: Math.max(height - bottom, top + MIN_SIDE_LENGTH),
+    }),
     [left, top, right, bottom, width, height],
   );
 }

@@ -52,6 +52,32 @@ export function fitRect(rect: Rect, frame: Rect): Rect {
   return { left, top, right: left + width, bottom: top + height };
 }
 
+export function isRectInside(rect: Rect, frame: Rect): boolean {
+  const { left, top, right, bottom } = rect;
+  return left >= frame.left && top >= frame.top && right <= frame.right && bottom <= frame.bottom;
+}
+
+/** Centres `rect` in `frame` with the same proportions, reduced by `scale` if it is too large. */
+export function centreRect(rect: Rect, frame: Rect): { rect: Rect; scale: number } {
+  const width = rect.right - rect.left;
+  const height = rect.bottom - rect.top;
+  const scale = Math.min(
+    1,
+    (frame.right - frame.left) / width,
+    (frame.bottom - frame.top) / height,
+  );
+  const { x, y } = getRectCentre(frame);
+  const halfWidth = (width * scale) / 2;
+  const halfHeight = (height * scale) / 2;
+  const centred = {
+    left: x - halfWidth,
+    top: y - halfHeight,
+    right: x + halfWidth,
+    bottom: y + halfHeight,
+  };
+  return { rect: fitRect(centred, frame), scale };
+}
+
 /** Returns `rect` after one of its handles has been dragged by `translation`. */
 export function dragRect(rect: Rect, handle: HandleName, translation: Point, frame: Rect): Rect {
   'worklet';
