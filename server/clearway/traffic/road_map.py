@@ -24,8 +24,9 @@ MAX_WIDTH_M = 1600
 PAN_FRACTION = 0.4
 MAX_WIDTH_WITH_BUILDINGS_M = 800
 BUILDING_PRECISION = 0.25
-LABEL_CHARACTER_WIDTH = 8
-LABEL_GAP = 18
+# Sized for the larger labels that editor.css sets on a phone.
+LABEL_CHARACTER_WIDTH = 13
+LABEL_GAP = 28
 STRAIGHT_TOLERANCE = 6
 # Past the middle, so that the arrows of the two directions point away from each other.
 ARROW_FRACTION = 0.7

@@ -160,6 +160,14 @@ fieldset {
   background: var(--accent) content-box;
 }
 
+.choice input[type='checkbox'] {
+  border-radius: 6px;
+}
+
+.choice input[type='checkbox']:checked {
+  background: var(--accent) url('tick.svg') center / contain no-repeat;
+}
+
 .search {
   position: relative;
   flex: 0 1 320px;

@@ -21,7 +21,6 @@
 .option { display: grid; grid-template-columns: 1fr 1fr; gap: 4px 8px; padding: 0 16px 12px; }
 .option small { grid-column: 1 / 3; }
 .option .choice { gap: 8px; min-height: 44px; padding: 0 12px; }
-.option .choice input { background: none; box-shadow: none; accent-color: var(--accent); appearance: auto; }
 
 .road-map { --road-width: 12px; position: relative; order: -1; align-self: start; overflow: hidden; border: 1px solid var(--border); border-radius: 16px; background: #0e1730; }
 .road-map[data-width-m='800'] { --road-width: 8px; }
@@ -55,5 +54,8 @@
 }
 
 @media (max-width: 700px) {
+  .road-search .field { flex-basis: 100%; }
   .road-map .south { bottom: 32px; }
+  /* The map is drawn at about half its size here. */
+  .road-map text { stroke-width: 6px; font-size: 24px; }
 }

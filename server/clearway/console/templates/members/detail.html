@@ -49,8 +49,8 @@
     <p class="muted">Ends their access and frees their seats. You can restore them later.</p>
     <div class="actions">
       {{ ui.confirm_button(
-        "remove-member", member_url ~ "/remove", "Remove member", "Remove " ~ (member.name or member.email) ~ "?",
-        "A trip under way carries on to its destination. After that the app shows “Ask your administrator”.") }}
+        "remove-member", member_url ~ "/remove", "Remove member", "Remove this member?",
+        member.email ~ " will lose access. A trip under way carries on to its destination. After that the app shows “Ask your administrator”.") }}
     </div>
   </section>
 </div>
