@@ -44,10 +44,10 @@ def test_layers_read_only_streets_v8(style):
     assert {layer["source-layer"] for layer in style["layers"][1:]} <= STREETS_V8_LAYERS
 
 
-def test_route_anchor_is_first_symbol_layer(style):
-    symbol_layers = [layer["id"] for layer in style["layers"] if layer["type"] == "symbol"]
+def test_route_anchor_is_first_label_layer(style):
+    label_layers = [layer for layer in style["layers"] if "text-field" in layer.get("layout", {})]
 
-    assert symbol_layers[0] == "one-way-arrow"
+    assert label_layers[0]["id"] == "water-name"
 
 
 @pytest.mark.parametrize("suffix", ["", "@2x", "@3x"])

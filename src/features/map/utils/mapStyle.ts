@@ -4,7 +4,7 @@ import { getServices } from '../../../shared/services/services';
 import { toRadians } from '../../../shared/utils/math';
 
 /** The lowest label layer of the server's styles. Shapes lie below it, so names stay readable. */
-export const FIRST_LABEL_LAYER_ID = 'one-way-arrow';
+export const FIRST_LABEL_LAYER_ID = 'water-name';
 
 export const MAX_ZOOM = 20;
 
