@@ -17,6 +17,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
+      testID={textProps.allowFontScaling === false ? 'unscaled-text' : undefined}
       {...textProps}
       style={[
         styles.text,

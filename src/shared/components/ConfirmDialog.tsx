@@ -16,6 +16,7 @@ interface ConfirmDialogProps {
   /** Why the last attempt to confirm failed. */
   error?: string;
   isLoading?: boolean;
+  revealsMap?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -28,12 +29,13 @@ export function ConfirmDialog({
   cancelLabel,
   error,
   isLoading,
+  revealsMap,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ModalSheet title={title} onClose={onCancel}>
+    <ModalSheet title={title} revealsMap={revealsMap} onClose={onCancel}>
       <AppText color="secondary" style={styles.message}>
         {message}
       </AppText>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Route } from '../../../shared/api/generated';
 import { IconButton } from '../../../shared/components/IconButton';
 import { sizes, spacing } from '../../../shared/constants/theme';
@@ -36,6 +36,7 @@ export function PreviewMap({ destination, routes, panelHeight }: PreviewMapProps
   const { t } = useTranslation();
   const { isFollowing, stopFollowing, resumeFollowing } = useCameraFollowing();
   const { isDocked, getCoveredEdges } = useMapLayout();
+  const { width } = useWindowDimensions();
   const isWindowShort = useIsWindowShort();
   const covered = getCoveredEdges({ top: 0, bottom: panelHeight });
   const [chosenRoute, otherRoute] = routes;
@@ -63,7 +64,7 @@ export function PreviewMap({ destination, routes, panelHeight }: PreviewMapProps
         <PositionPuck isCompact />
       </AppMap>
       <View style={[styles.controls, covered]}>
-        <PreviewToolbar />
+        <PreviewToolbar width={width - covered.left - covered.right} />
         {!isFollowing && (
           <IconButton
             variant="hud"

@@ -11,8 +11,10 @@ import { colors, spacing } from '../../../shared/constants/theme';
 import { setAvoidTraffic, setPatientMode, useTripStore } from '../../../store/tripStore';
 import { VehicleSwitcher } from '../../map/components/VehicleSwitcher';
 
+const MIN_WIDTH_WITH_VEHICLE_NAME = 300;
+
 /** Back, and the vehicle and modes for which the routes are computed. */
-export function PreviewToolbar(): ReactElement {
+export function PreviewToolbar({ width }: { width: number }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const patientMode = useTripStore(state => state.patientMode);
@@ -26,7 +28,7 @@ export function PreviewToolbar(): ReactElement {
         onPress={() => navigation.goBack()}
         style={styles.backButton}
       />
-      <VehicleSwitcher />
+      <VehicleSwitcher isIconOnly={width < MIN_WIDTH_WITH_VEHICLE_NAME} />
       <IconButton
         variant="hud"
         icon={patientMode ? 'bed' : 'tune-variant'}

@@ -11,6 +11,7 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, shadows, spacing } from '../../../shared/constants/theme';
 import type { Place } from '../../../shared/types/place';
 import { useNetworkStore, watchReconnection } from '../../../store/networkStore';
+import { SMALL_PHOTO_SIZE, useHudPhotoSize } from '../hooks/useHudPhotoSize';
 import { createStreetPhotoQuery, formatCaptureDate } from '../streetPhotos';
 import { StreetPhotoSheet } from './StreetPhotoSheet';
 
@@ -35,6 +36,7 @@ export function StreetPhoto({ destination, variant }: StreetPhotoProps): ReactEl
     enabled: isOnline,
   });
   const [failedUrl, setFailedUrl] = useState<string>();
+  const hudSize = useHudPhotoSize();
   const [isEnlarged, setIsEnlarged] = useState(false);
 
   useEffect(() => watchReconnection(() => setFailedUrl(undefined)), []);
@@ -58,7 +60,7 @@ export function StreetPhoto({ destination, variant }: StreetPhotoProps): ReactEl
       <Touchable
         aria-label={t('destination.photo.enlarge')}
         onPress={() => setIsEnlarged(true)}
-        style={[styles.tile, variant === 'hud' && [styles.overMap, styles.largeTile]]}
+        style={[styles.tile, variant === 'hud' && [styles.overMap, hudSize]]}
       >
         <Image
           source={{ uri: photo.url }}
@@ -69,7 +71,7 @@ export function StreetPhoto({ destination, variant }: StreetPhotoProps): ReactEl
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.caption}>
-          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1}>
+          <AppText variant="caption" numberOfLines={1} allowFontScaling={false}>
             {photo.capturedOn
               ? formatCaptureDate(photo.capturedOn)
               : t('destination.photo.undated')}
@@ -102,14 +104,13 @@ function Placeholder({ reason }: { reason: keyof typeof PLACEHOLDERS }): ReactEl
 
 const styles = StyleSheet.create({
   tile: {
-    width: 112,
-    minHeight: 72,
+    width: SMALL_PHOTO_SIZE.width,
+    minHeight: SMALL_PHOTO_SIZE.height,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  largeTile: { width: 136, minHeight: 104 },
   overMap: {
     borderWidth: 1,
     borderColor: colors.border,

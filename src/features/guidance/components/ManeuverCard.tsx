@@ -69,6 +69,7 @@ export const ManeuverCard = memo(function ManeuverCard({
   );
 });
 
+/** It ignores the font scale, as it is already the largest text that fits beside a road number. */
 function ManeuverDistance(): ReactElement {
   const { t } = useTranslation();
   const units = useSettingsStore(state => state.units);
@@ -76,17 +77,17 @@ function ManeuverDistance(): ReactElement {
   const hasArrived = useGuidance(guidance => guidance.hasArrived);
   if (!distance?.value) {
     return (
-      <AppText variant="display" color={hasArrived ? 'success' : 'accent'}>
+      <AppText variant="display" allowFontScaling={false} color={hasArrived ? 'success' : 'accent'}>
         {t(hasArrived ? 'guidance.card.arrived' : 'guidance.card.now')}
       </AppText>
     );
   }
   return (
     <View accessible style={styles.distance}>
-      <AppText variant="display" color="accent">
+      <AppText variant="display" color="accent" allowFontScaling={false}>
         {distance.value}
       </AppText>
-      <AppText variant="heading" color="accent">
+      <AppText variant="heading" color="accent" allowFontScaling={false}>
         {t(`units.symbols.${distance.unit}`)}
       </AppText>
     </View>

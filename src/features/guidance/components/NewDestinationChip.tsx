@@ -32,6 +32,7 @@ export function NewDestinationChip(): ReactElement | null {
           confirmLabel={t('guidance.newDestination.confirm')}
           confirmVariant="primary"
           cancelLabel={t('guidance.newDestination.cancel')}
+          revealsMap
           onConfirm={endTrip}
           onCancel={() => setIsConfirming(false)}
         />

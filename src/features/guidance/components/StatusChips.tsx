@@ -1,12 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance } from '../../../i18n/units';
 import type { Route } from '../../../shared/api/generated';
 import { spacing, tones } from '../../../shared/constants/theme';
 import { usePositionStore } from '../../../store/positionStore';
-import { useSettingsStore } from '../../../store/settingsStore';
-import { useTripStore } from '../../../store/tripStore';
 import { HudChip } from '../../map/components/HudChip';
 import { useMeasuredHeight } from '../../map/hooks/useMeasuredHeight';
 import { isLowAccuracy } from '../../map/position/fixRules';
@@ -18,6 +15,7 @@ import { useGuidance } from '../hooks/useGuidance';
 import { useGuidanceStore } from '../runtime/guidanceStore';
 import { ManeuverHints } from './ManeuverHints';
 import { NewDestinationChip } from './NewDestinationChip';
+import { RouteChips } from './RouteChips';
 
 interface StatusChipsProps {
   route: Route;
@@ -45,7 +43,7 @@ export const StatusChips = memo(function StatusChips({
       </View>
       {!(isCompact && hasUrgentChips) && (
         <View style={[styles.chips, hasUrgentChips && styles.lowerChips]}>
-          <RouteChips route={route} />
+          <RouteChips route={route} isCompact={isCompact} />
         </View>
       )}
     </>
@@ -131,28 +129,6 @@ function DepartureChip(): ReactElement | null {
   }
   const text = t('guidance.chips.setOff', { direction: formatDirection(headingDeg).toLowerCase() });
   return <HudChip icon="compass-outline" iconColor="accent" text={text} />;
-}
-
-function RouteChips({ route }: { route: Route }): ReactElement {
-  const { t } = useTranslation();
-  const units = useSettingsStore(state => state.units);
-  const patientMode = useTripStore(state => state.patientMode);
-  const isDriving = useGuidance(guidance => !guidance.hasArrived);
-  const walkText = t('guidance.chips.finalWalk', {
-    distance: formatDistance(route.walkDistanceM, units),
-  });
-  return (
-    <>
-      {route.walkDistanceM > 0 && <HudChip icon="walk" iconColor="exemption" text={walkText} />}
-      {patientMode && <HudChip variant="patient" icon="bed" text={t('map.mode.patient')} />}
-      {isDriving && route.computedOffline && (
-        <HudChip icon="cloud-off-outline" text={t('guidance.chips.offlineRoute')} />
-      )}
-      {isDriving && route.patientMode && route.humpCount > 0 && (
-        <HudChip icon={tones.caution.icon} iconColor="exemption" text={t('guidance.chips.humps')} />
-      )}
-    </>
-  );
 }
 
 const styles = StyleSheet.create({

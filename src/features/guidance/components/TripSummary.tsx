@@ -8,6 +8,7 @@ import { Divider } from '../../../shared/components/Divider';
 import { IconButton } from '../../../shared/components/IconButton';
 import { spacing, type ColorName } from '../../../shared/constants/theme';
 import type { Place } from '../../../shared/types/place';
+import { preventPostcodeWrap } from '../../../shared/utils/places';
 import { usePositionStore } from '../../../store/positionStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { formatHeading, formatRoadName } from '../../map/utils/positionText';
@@ -47,7 +48,7 @@ export function TripSummary({
       {hasArrived ? (
         <View style={styles.row}>
           <AppText variant="emphasis" numberOfLines={2} style={styles.text}>
-            {destination.address}
+            {preventPostcodeWrap(destination.address)}
           </AppText>
           <Button icon="check" label={t('guidance.sheet.done')} onPress={onEnd} />
         </View>
@@ -71,10 +72,12 @@ function RoadAndHeading(): ReactElement {
       <RoadTitle
         title={road ? formatRoadName(road) : t(`map.banner.roadData.${roadDataStatus}`)}
         roadNumber={road?.roadNumber}
+        subtitle={
+          <AppText variant="emphasis" color="accent" numberOfLines={1}>
+            {formatHeading(headingDeg)}
+          </AppText>
+        }
       />
-      <AppText variant="emphasis" color="accent" numberOfLines={1}>
-        {formatHeading(headingDeg)}
-      </AppText>
     </View>
   );
 }
@@ -110,7 +113,13 @@ interface FigureProps {
 function Figure({ label, value, color }: FigureProps): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      <AppText variant="heading" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="heading"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        adjustsFontSizeToFit
+      >
         {value}
       </AppText>
       <AppText variant="caption" color="secondary" numberOfLines={1}>

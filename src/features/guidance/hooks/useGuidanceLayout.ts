@@ -1,5 +1,6 @@
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import type { EdgePadding } from '../../../shared/services/mapView';
+import { useHudPhotoSize } from '../../destination/hooks/useHudPhotoSize';
 import { useMapLayout } from '../../map/hooks/useMapLayout';
 import { useMeasuredHeight } from '../../map/hooks/useMeasuredHeight';
 import { ATTRIBUTION_HEIGHT } from '../components/DrivingControls';
@@ -8,7 +9,6 @@ import type { CameraFrame } from '../utils/drivingCamera';
 /** Holds the card, a chip and the puck. It is fixed, so that the open sheet's switches stay put. */
 const HEIGHT_ABOVE_OPEN_SHEET = 236;
 const MIN_WIDE_MAP_AREA_WIDTH = 340;
-const STREET_PHOTO_HEIGHT = 104;
 
 type LayoutHandler = (event: LayoutChangeEvent) => void;
 
@@ -32,6 +32,7 @@ interface GuidanceLayout {
 export function useGuidanceLayout(openSheet: OpenSheet): GuidanceLayout {
   const { width, height } = useWindowDimensions();
   const { isDocked, insets, panelFrame, getCoveredEdges, getModalCoveredEdges } = useMapLayout();
+  const photoSize = useHudPhotoSize();
   const [cardHeight, handleCardLayout] = useMeasuredHeight();
   const [chipsHeight, handleChipsLayout] = useMeasuredHeight();
   const [summaryHeight, handleSummaryLayout] = useMeasuredHeight();
@@ -43,7 +44,10 @@ export function useGuidanceLayout(openSheet: OpenSheet): GuidanceLayout {
   function getMapArea(): EdgePadding {
     switch (openSheet) {
       case 'share':
-        return { ...getModalCoveredEdges(shareSheetHeight), top: isDocked ? insets.top : top };
+        return {
+          ...getModalCoveredEdges(shareSheetHeight),
+          top: isDocked ? insets.top : Math.min(top, height - shareSheetHeight),
+        };
       case 'options':
         // Docked options open beside the column, which leaves the gap between its two panels.
         return isDocked
@@ -70,7 +74,7 @@ export function useGuidanceLayout(openSheet: OpenSheet): GuidanceLayout {
       width,
       height,
       coveredEdges: { ...mapArea, top: mapArea.top + chipsHeight },
-      controlsHeight: ATTRIBUTION_HEIGHT + (isMapAreaNarrow ? 0 : STREET_PHOTO_HEIGHT),
+      controlsHeight: ATTRIBUTION_HEIGHT + (isMapAreaNarrow ? 0 : photoSize.height),
       isSheetOpen: openSheet !== null,
     },
     sheetDetailsHeight,

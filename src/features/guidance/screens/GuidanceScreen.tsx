@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmDialog } from '../../../shared/components/ConfirmDialog';
 import { spacing } from '../../../shared/constants/theme';
+import { useIsWindowShort } from '../../../shared/hooks/useIsWindowShort';
 import { endTrip, useTripStore, type Trip } from '../../../store/tripStore';
 import { StreetPhoto } from '../../destination/components/StreetPhoto';
 import { AppMap } from '../../map/components/AppMap';
@@ -42,6 +43,7 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
   const openSheet = getOpenSheet(dialog === 'share', areOptionsOpen);
   const layout = useGuidanceLayout(openSheet);
   const { isDocked, mapArea, isMapAreaNarrow } = layout;
+  const isWindowShort = useIsWindowShort();
   const hasRoomForChips = !openSheet || (openSheet === 'options' && !isDocked);
   const photo = !openSheet && isDestinationNear && (
     <StreetPhoto destination={destination} variant="hud" />
@@ -74,7 +76,7 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
             <StatusChips
               route={route}
               includesHints={isDocked}
-              isCompact={isMapAreaNarrow || areOptionsOpen}
+              isCompact={isWindowShort || areOptionsOpen}
             />
           )}
           {isMapAreaNarrow && photo && <View style={styles.topPhoto}>{photo}</View>}
@@ -112,6 +114,7 @@ function TripGuidance({ trip }: { trip: Trip }): ReactElement {
           message={t('guidance.end.message', { destination: destination.label })}
           confirmLabel={t('guidance.end.confirm')}
           cancelLabel={t('guidance.end.cancel')}
+          revealsMap
           onConfirm={endTrip}
           onCancel={closeDialog}
         />

@@ -10,7 +10,7 @@ import { MapMarker } from './MapMarker';
 import { MapShape } from './MapShape';
 
 const BUILDING_LAYERS: MapLayer[] = [
-  { type: 'fill', color: colors.danger, opacity: 0.45 },
+  { type: 'fill', color: colors.danger, opacity: 0.3 },
   { type: 'line', color: colors.danger, widths: [1, 2] },
 ];
 

@@ -21,6 +21,8 @@ interface HudChipProps {
   variant?: keyof typeof CONTENT_COLORS;
   iconColor?: ColorName;
   trailingIcon?: IconName;
+  /** Leaves `text` as the accessible name alone. */
+  isIconOnly?: boolean;
   /** Makes the chip a button with a driving-size touch target. */
   onPress?: () => void;
   /** The button's accessible name, if `text` alone does not say what it changes. */
@@ -35,6 +37,7 @@ export function HudChip({
   variant = 'hud',
   iconColor = CONTENT_COLORS[variant],
   trailingIcon,
+  isIconOnly = false,
   onPress,
   label = text,
   style,
@@ -42,14 +45,16 @@ export function HudChip({
   const content = (
     <>
       <Icon name={icon} size={ICON_SIZE} color={iconColor} />
-      <AppText
-        variant={variant === 'exemption' ? 'action' : 'bodyStrong'}
-        color={CONTENT_COLORS[variant]}
-        numberOfLines={onPress ? 1 : 2}
-        style={styles.text}
-      >
-        {text}
-      </AppText>
+      {!isIconOnly && (
+        <AppText
+          variant={variant === 'exemption' ? 'action' : 'bodyStrong'}
+          color={CONTENT_COLORS[variant]}
+          numberOfLines={onPress ? 1 : 2}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+      )}
       {trailingIcon && <Icon name={trailingIcon} size={ICON_SIZE} color="secondary" />}
     </>
   );
@@ -62,7 +67,13 @@ export function HudChip({
       {content}
     </Touchable>
   ) : (
-    <View role="status" aria-live="polite" style={[styles.chip, styles[variant], style]}>
+    <View
+      role="status"
+      aria-live="polite"
+      aria-label={label}
+      accessible
+      style={[styles.chip, isIconOnly && styles.disc, styles[variant], style]}
+    >
       {content}
     </View>
   );
@@ -82,6 +93,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.overMap,
   },
   button: { minHeight: sizes.drivingTouchTarget },
+  disc: { paddingHorizontal: spacing.sm },
   text: { flexShrink: 1 },
   hud: { backgroundColor: colors.hud, borderColor: colors.border },
   exemption: { backgroundColor: colors.exemption, borderColor: colors.exemption },

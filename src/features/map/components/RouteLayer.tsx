@@ -48,7 +48,8 @@ export function RouteLayer({
   const exemptions = useMemo(() => route.exemptionsUsed.map(getExemptionStretch), [route]);
 
   // The puck is still on its way from the previous fix, and the line must not end ahead of it.
-  const trimDistanceM = Math.min(usePreviousValue(drivenDistanceM), drivenDistanceM);
+  const puckDistanceM = Math.min(usePreviousValue(drivenDistanceM), drivenDistanceM);
+  const trimDistanceM = drivenDistanceM < route.distanceM ? puckDistanceM : line.lengthM;
   const trimFraction = getFraction(trimDistanceM, 0, line.lengthM);
 
   const layers: MapLayer[] = [

@@ -11,7 +11,7 @@ import { VEHICLE_CLASS_ICONS } from '../../vehicle/icons';
 import { HudChip } from './HudChip';
 
 /** Shows the active vehicle and opens a sheet to choose another. */
-export function VehicleSwitcher(): ReactElement | null {
+export function VehicleSwitcher({ isIconOnly }: { isIconOnly?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const vehicle = useActiveVehicle();
   const [isOpen, setIsOpen] = useState(false);
@@ -26,6 +26,7 @@ export function VehicleSwitcher(): ReactElement | null {
         icon={VEHICLE_CLASS_ICONS[vehicle.vehicleClass]}
         iconColor="accent"
         trailingIcon="chevron-down"
+        isIconOnly={isIconOnly}
         onPress={() => setIsOpen(true)}
         style={styles.chip}
       />
