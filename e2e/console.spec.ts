@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import { createOrganisation } from './support/accounts';
 import { getButton } from './support/app';
-import { signInToConsole } from './support/console';
+import { openConsoleLink, signInToConsole } from './support/console';
 import { API_URL } from './support/environment';
 
 const SECTION_NAMES = [
@@ -14,14 +14,9 @@ const SECTION_NAMES = [
   'Audit log',
 ];
 
-async function openLink(page: Page, name: string): Promise<void> {
-  await page.getByRole('link', { name, exact: true }).click();
-  await page.waitForLoadState();
-}
-
 async function removeMemberInConsole(page: Page, email: string): Promise<void> {
-  await openLink(page, 'Members');
-  await openLink(page, email);
+  await openConsoleLink(page, 'Members');
+  await openConsoleLink(page, email);
   await getButton(page, 'Remove member').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove member' }).click();
 }
@@ -42,12 +37,12 @@ test.describe('console', { tag: '@accounts' }, () => {
 
   test('adding and removing a member is recorded in the audit log', async ({ page }) => {
     const email = `crew@${domain}`;
-    await openLink(page, 'Add member');
+    await openConsoleLink(page, 'Add member');
     await page.getByLabel('Work email').fill(email);
     await getButton(page, 'Add member').click();
     await removeMemberInConsole(page, email);
 
-    await openLink(page, 'Audit log');
+    await openConsoleLink(page, 'Audit log');
 
     await expect(page.getByRole('row', { name: email })).toHaveText([
       /Removed a member/,
@@ -63,8 +58,8 @@ test.describe('console', { tag: '@accounts' }, () => {
 
   test('an import reports bad rows and adds the others', async ({ page }) => {
     const csv = `\uFEFFStaff list;\r\nNAME;E-mail\r\nPump;pump@${domain}\r\n;\r\nLadder;ladder\r\n`;
-    await openLink(page, 'Members');
-    await openLink(page, 'Import CSV');
+    await openConsoleLink(page, 'Members');
+    await openConsoleLink(page, 'Import CSV');
     await page
       .getByLabel('CSV file')
       .setInputFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
@@ -87,7 +82,7 @@ test.describe('console', { tag: '@accounts' }, () => {
 
   test('no section has an accessibility violation', async ({ page }) => {
     for (const name of SECTION_NAMES) {
-      await openLink(page, name);
+      await openConsoleLink(page, name);
 
       const { violations } = await new AxeBuilder({ page }).analyze();
 

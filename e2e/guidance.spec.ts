@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import {
   createRouteLine,
@@ -8,6 +7,7 @@ import {
 import { getItemAt } from '../src/features/routing/sortedArrays';
 import type { Position } from '../src/shared/api/generated';
 import { formatCoordinates, getDistanceM } from '../src/shared/utils/geo';
+import { listSeriousViolations } from './support/accessibility';
 import { createOrganisation } from './support/accounts';
 import { getButton } from './support/app';
 import { signInToConsole } from './support/console';
@@ -119,9 +119,6 @@ test.describe('guidance', { tag: '@guidance' }, () => {
     await app.mouse.up();
 
     await expect(app.getByRole('switch', { name: 'Avoid traffic' })).toBeInViewport();
-    const { violations } = await new AxeBuilder({ page: app }).analyze();
-    expect(
-      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
-    ).toEqual([]);
+    expect(await listSeriousViolations(app)).toEqual([]);
   });
 });

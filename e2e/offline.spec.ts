@@ -1,13 +1,15 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 import { zRegionArea } from '../src/shared/api/generated/zod.gen';
 import type { BoundingBox } from '../src/shared/utils/geo';
+import { listSeriousViolations } from './support/accessibility';
 import { getButton, getTab, setOnline } from './support/app';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { stubInterruptedUpdate } from './support/mapUpdate';
 import { driveToArrival, getManeuverCard, listUtterances, searchSampleTrip } from './support/trips';
 
 const REGION_NAME = 'Our patch';
+const OFFLINE_ROUTE_NOTE = 'Offline route, worked out on this phone';
 const DOWNLOAD_TIMEOUT_MS = 180_000;
 
 type Point = [x: number, y: number];
@@ -56,6 +58,14 @@ async function openPreview(page: Page, tripId: string): Promise<void> {
   await searchResult.click();
 }
 
+async function restartOffline(page: Page): Promise<void> {
+  await page.route(`${API_URL}/**`, route => route.abort());
+  await page.routeWebSocket(/\/live-updates$/, socket => socket.close());
+  await page.reload();
+  await getTab(page, 'Map').waitFor();
+  await setOnline(page, false);
+}
+
 function readStoredTrip(page: Page): Promise<string | null> {
   return page.evaluate(() =>
     localStorage.getItem(Object.keys(localStorage).find(key => key.endsWith('/trip')) ?? ''),
@@ -71,7 +81,7 @@ test(
 
     await openPreview(app, 'busGate');
 
-    await expect(app.getByText('Offline route, worked out on this phone')).toBeVisible();
+    await expect(app.getByText(OFFLINE_ROUTE_NOTE)).toBeVisible();
     await expect(app.getByRole('group', { name: 'Street photo' })).toContainText(
       'Needs connection',
     );
@@ -83,11 +93,7 @@ test(
 test.describe('offline regions', { tag: '@offline' }, () => {
   test('a whole call is run after a restart with no server', async ({ signedInApp: app }) => {
     await downloadSampleTown(app);
-    await app.route(`${API_URL}/**`, route => route.abort());
-    await app.routeWebSocket(/\/live-updates$/, socket => socket.close());
-    await app.reload();
-    await getTab(app, 'Map').waitFor();
-    await setOnline(app, false);
+    await restartOffline(app);
 
     await test.step('search an address and compare both routes', async () => {
       await openPreview(app, 'restrictedTurn');
@@ -114,6 +120,31 @@ test.describe('offline regions', { tag: '@offline' }, () => {
     });
   });
 
+  test('the phone routes when the server never answers', async ({ signedInApp: app }) => {
+    await downloadSampleTown(app);
+    await app.route(`${API_URL}/**`, () => undefined);
+    const routeRequest = app.waitForRequest(`${API_URL}/routes`);
+
+    await openPreview(app, 'busGate');
+    await routeRequest;
+
+    await expect(app.getByText(OFFLINE_ROUTE_NOTE)).toBeVisible();
+  });
+
+  test('the old pack routes after its update is cut halfway', async ({ signedInApp: app }) => {
+    await downloadSampleTown(app);
+    await stubInterruptedUpdate(app);
+    await app.reload();
+    await getTab(app, 'Offline').click();
+    await getButton(app, `Update ${REGION_NAME}`).click();
+    await getButton(app, `Resume ${REGION_NAME}`).waitFor();
+
+    await restartOffline(app);
+    await openPreview(app, 'busGate');
+
+    await expect(app.getByText(OFFLINE_ROUTE_NOTE)).toBeVisible();
+  });
+
   test('dragging a corner moves only its two edges', async ({ signedInApp: app }) => {
     const [west, south, east, north] = await openAddRegion(app);
     const corner = await getCentre(getButton(app, 'Top left corner'));
@@ -138,10 +169,6 @@ test.describe('offline regions', { tag: '@offline' }, () => {
   test('Add Region has no serious accessibility fault', async ({ signedInApp: app }) => {
     await openAddRegion(app);
 
-    const { violations } = await new AxeBuilder({ page: app }).analyze();
-
-    expect(
-      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
-    ).toEqual([]);
+    expect(await listSeriousViolations(app)).toEqual([]);
   });
 });

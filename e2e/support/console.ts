@@ -9,3 +9,8 @@ export async function signInToConsole(page: Page, email: string): Promise<void> 
   await getButton(page, 'Sign in').click();
   await page.getByRole('link', { name: 'Overview', exact: true }).waitFor();
 }
+
+export async function openConsoleLink(page: Page, name: string): Promise<void> {
+  await page.getByRole('link', { name, exact: true }).click();
+  await page.waitForLoadState();
+}

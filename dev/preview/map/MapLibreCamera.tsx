@@ -1,5 +1,6 @@
 import { MercatorCoordinate, type EaseToOptions, type Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { UK_BOUNDS } from '../../../src/features/map/utils/bounds';
 import { TILE_SIZE_DP } from '../../../src/features/map/utils/mapStyle';
 import type {
   BoundsCameraTarget,
@@ -10,6 +11,7 @@ import { toLonLat } from '../../../src/shared/utils/geo';
 import { useMapContext } from './mapContext';
 
 const MIN_FITTED_SIZE_PX = 32;
+const TOWN_ZOOM = 13;
 
 export function MapLibreCamera({ target }: CameraProps): null {
   const { map, loadedStyle } = useMapContext();
@@ -40,7 +42,11 @@ export function MapLibreCamera({ target }: CameraProps): null {
 
 function getCameraOptions(map: MapLibreMap, target: CameraTarget): EaseToOptions {
   if ('bounds' in target) {
-    return fitBounds(map, target);
+    // The development tiles hold one town, so the view of the whole country would be blank.
+    const { pose } = window.simulator.getState();
+    return target.bounds === UK_BOUNDS && pose
+      ? { center: toLonLat(pose), zoom: TOWN_ZOOM }
+      : fitBounds(map, target);
   }
   const { centre, zoom, bearingDeg, pitchDeg } = target;
   return { center: toLonLat(centre), zoom, bearing: bearingDeg, pitch: pitchDeg };

@@ -13,6 +13,7 @@ import type { Unsubscribe } from '../../../src/shared/services/subscription';
 import { getHeadingDeltaDeg, type LonLat } from '../../../src/shared/utils/geo';
 import { useMapContext } from './mapContext';
 import { createMarkerElement } from './MapLibreMarker';
+import { isMotionReduced } from './reducedMotion';
 
 const IMAGE_SIZE_PX = 56;
 
@@ -73,7 +74,8 @@ function animateMarker(marker: Marker, [lon, lat]: LonLat, headingDeg: number): 
   const startedAt = performance.now();
 
   let frameId = requestAnimationFrame(function drawFrame() {
-    const progress = Math.min((performance.now() - startedAt) / PUCK_TRANSITION_MS, 1);
+    const elapsedMs = performance.now() - startedAt;
+    const progress = isMotionReduced() ? 1 : Math.min(elapsedMs / PUCK_TRANSITION_MS, 1);
     marker.setLngLat([
       start.lng + (lon - start.lng) * progress,
       start.lat + (lat - start.lat) * progress,

@@ -17,6 +17,7 @@ import { MapLibreMarker } from './MapLibreMarker';
 import { MapLibrePuck } from './MapLibrePuck';
 import { MapLibreShape } from './MapLibreShape';
 import { transformRequest } from './mapResources';
+import { isMotionReduced } from './reducedMotion';
 
 const MAX_PITCH_DEG = 70;
 
@@ -79,6 +80,7 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps): MapLib
     attributionControl: false,
     maxZoom: MAX_ZOOM,
     maxPitch: MAX_PITCH_DEG,
+    ...(isMotionReduced() && { fadeDuration: 0 }),
   });
   map.on('style.load', () => getProps().onStyleLoad());
   map.on('error', () => getProps().onLoadError());
@@ -91,7 +93,17 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps): MapLib
   // A single step of the mouse wheel moves the camera without an `originalEvent`.
   map.on('wheel', () => getProps().onUserPan?.());
   addLongPressListener(map, position => getProps().onLongPress?.(position));
+  reportBusyState(map);
   return map;
+}
+
+/** Keeps `aria-busy` true until every tile and label is drawn. Screenshots wait for it. */
+function reportBusyState(map: MapLibreMap): void {
+  const setBusy = (isBusy: boolean) => map.getContainer().setAttribute('aria-busy', String(isBusy));
+  setBusy(true);
+  map.on('dataloading', () => setBusy(true));
+  map.on('render', () => setBusy(true));
+  map.on('idle', () => setBusy(false));
 }
 
 function getViewport(map: MapLibreMap): MapViewport {

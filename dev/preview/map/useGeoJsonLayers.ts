@@ -48,11 +48,17 @@ export function useGeoJsonLayers({
     }
   }, [map, loadedStyle, sourceId, data]);
 
+  const updatePaint = useEffectEvent(() => {
+    for (const { id, paint = {} } of layers) {
+      Object.entries(paint).forEach(([name, value]) => map.setPaintProperty(id, name, value));
+    }
+  });
+
+  // Compared by value, because MapLibre redraws the whole map even for an unchanged property.
+  const layersJson = JSON.stringify(layers);
   useEffect(() => {
     if (map.style === loadedStyle) {
-      for (const { id, paint = {} } of layers) {
-        Object.entries(paint).forEach(([name, value]) => map.setPaintProperty(id, name, value));
-      }
+      updatePaint();
     }
-  }, [map, loadedStyle, layers]);
+  }, [map, loadedStyle, layersJson]);
 }

@@ -1,0 +1,4 @@
+/** MapLibre's camera jumps under this preference, so labels and the puck do not animate either. */
+export function isMotionReduced(): boolean {
+  return matchMedia('(prefers-reduced-motion)').matches;
+}
