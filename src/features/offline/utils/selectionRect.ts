@@ -43,7 +43,7 @@ export function getHandlePoint(rect: Rect, handle: HandleName): Point {
 }
 
 /** Moves `rect` into `frame`, and resizes it only if it is too small or cannot fit. */
-export function fitRect(rect: Rect, frame: Rect): Rect {
+function fitRect(rect: Rect, frame: Rect): Rect {
   'worklet';
   const width = clamp(rect.right - rect.left, MIN_SIDE_LENGTH, frame.right - frame.left);
   const height = clamp(rect.bottom - rect.top, MIN_SIDE_LENGTH, frame.bottom - frame.top);
