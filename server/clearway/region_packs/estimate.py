@@ -8,8 +8,7 @@ from clearway.errors import ClearwayError
 from clearway.region_packs.boxes import REGION_MARGIN_M, Box, expand_box
 from clearway.region_packs.builder import PackSource
 from clearway.region_packs.graph_pages import (
-    encode_detail_page,
-    encode_search_page,
+    encode_page,
     get_page_points,
     list_pack_pages,
     list_pages,
@@ -62,8 +61,7 @@ def estimate_pack_size_bytes(source: PackSource, box: Box) -> int:
 def estimate_pages_size_bytes(graph: Graph, pages: list[int]) -> int:
     sample = pages[:: len(pages) // MAX_SAMPLED_PAGE_COUNT + 1]
     sample_size_bytes = sum(
-        len(encode_search_page(graph.arrays, page)) + len(encode_detail_page(graph, page))
-        for page in sample
+        len(block) for page in sample for block in encode_page(graph, page).values()
     )
     return sample_size_bytes * len(pages) // len(sample)
 

@@ -8,7 +8,7 @@ from collections.abc import Callable
 
 import numpy as np
 
-from clearway.graph_build.tables import Integers, Mask, expand_ranges
+from clearway.graph_build.tables import Mask, expand_ranges
 from clearway.places.keys import CELL_COLUMN_COUNT, get_cell
 from clearway.region_packs.boxes import ROAD_MARGIN_M, Box, expand_box
 from clearway.region_packs.writer import (
@@ -77,9 +77,13 @@ def encode_search_page(arrays: GraphArrays, page: int) -> bytes:
             turns["hump_count"],
             turns["maneuver"],
             turns["exit_count"],
-            arrays.landmarks[get_page_slice(page)],
         ]
     )
+
+
+def encode_landmark_page(arrays: GraphArrays, page: int) -> bytes:
+    """Store each column on its own, because a search on the phone reads only a few."""
+    return arrays.landmarks[get_page_slice(page)].astype("<u2").tobytes(order="F")
 
 
 def encode_detail_page(graph: Graph, page: int) -> bytes:
@@ -118,6 +122,14 @@ def encode_detail_page(graph: Graph, page: int) -> bytes:
     )
 
 
+def encode_page(graph: Graph, page: int) -> dict[str, bytes]:
+    return {
+        "search": encode_search_page(graph.arrays, page),
+        "landmarks": encode_landmark_page(graph.arrays, page),
+        "detail": encode_detail_page(graph, page),
+    }
+
+
 def get_page_box(arrays: GraphArrays, page: int) -> Box:
     bounds = arrays.page_bounds[page]
     fields = ("min_lon", "min_lat", "max_lon", "max_lat")
@@ -141,9 +153,9 @@ def write_graph_tables(
     page_rows: list[TableRow] = []
     pages_by_cell = defaultdict(list)
     for page in pages:
-        search_extent = writer.write_block(encode_search_page(graph.arrays, page))
-        detail_extent = writer.write_block(encode_detail_page(graph, page))
-        page_rows.append((page, {"search": search_extent, "detail": detail_extent}))
+        blocks = encode_page(graph, page)
+        extents = {name: writer.write_block(block) for name, block in blocks.items()}
+        page_rows.append((page, extents))
         page_box = get_page_box(graph.arrays, page)
         for cell in list_cells(page_box):
             pages_by_cell[cell].append((page, page_box))

@@ -15,12 +15,15 @@ from pydantic_core import to_json
 from clearway.database import open_session
 from clearway.map_import.models import MapVersion
 from clearway.map_import.service import import_map
+from clearway.places.candidates import estimate_distance_m
+from clearway.places.index import MAX_PLACES_PER_KEY
 from clearway.region_packs.boxes import Box
 from clearway.region_packs.builder import PackSource, build_pack, load_pack_source
 from clearway.routing.costs import IMPASSABLE
 from clearway.routing.schemas import RouteRequest
 from clearway.routing.service import get_local_departure
 from clearway.routing.traffic_overrides import TrafficOverride
+from clearway.schemas import Position
 from dev.database import create_temporary_storage
 from dev.sample_town.osm_export import write_town
 from dev.sample_town.town import create_town
@@ -30,10 +33,15 @@ from tests.region_packs.route_cases import create_random_cases, create_route_cas
 from tests.routing.random_town import create_random_town
 from tests.routing.scenarios import load_scenarios
 from tests.routing.support import TIME_ZONE, build_map_graph, create_trip_body
+from tests.support.osm import create_street_map
 
 GREAT_BRITAIN = Box(-8, 49, 2, 61)
 GENERATED_MAP_TRIP_COUNT = 300
 BRISTOL_TRIP_COUNT = 1_000
+CAFE_COUNT = 900
+CAFE_OFFSETS_M = range(-20_000, 20_000)
+# The middle of the cafes, a corner, and 10 km outside.
+CAFE_SEARCH_OFFSETS_M = [(0, 0), (19_000, -19_000), (-30_000, 0)]
 CORRIDOR_RANGES_M = {"west": (0, 10_200), "east": (9_800, 20_000), "far-east": (12_200, 20_000)}
 
 
@@ -85,6 +93,21 @@ class FixtureWriter:
         closed_trip = create_route_case(source.graph, body, [closure])
         self.write_json(f"corridor-{data_version}", {"open": open_trip, "closed": closed_trip})
 
+    def write_cafes(self):
+        """Write a county whose places all share a word, and the nearest to some positions."""
+        generator = Random(1)
+        offsets = [generator.choices(CAFE_OFFSETS_M, k=2) for _ in range(CAFE_COUNT)]
+        names = [f"Cafe {index}" for index in range(CAFE_COUNT)]
+        osm_map = create_street_map()
+        for name, offset in zip(names, offsets, strict=True):
+            osm_map.add_node(name, offset, {"amenity": "cafe", "name": name})
+        osm_path = osm_map.write(self.settings.data_directory / "cafes.osm")
+        map_version = import_map(self.settings, osm_path).map_version
+        self.write_pack("cafes", load_pack_source(self.session, self.settings, map_version))
+        cases = [describe_nearest(osm_map, names, offset) for offset in CAFE_SEARCH_OFFSETS_M]
+        self.write_json("cafes", cases)
+        self.session.commit()
+
     def write_map(self, name, osm_path, trip_count):
         map_version = import_map(self.settings, osm_path).map_version
         source = load_pack_source(self.session, self.settings, map_version)
@@ -94,6 +117,15 @@ class FixtureWriter:
         self.write_json(f"{name}-places", place_cases)
         # A search changes the query planner's settings for the rest of its transaction.
         self.session.commit()
+
+
+def describe_nearest(osm_map, names, offset):
+    centre = Position(**osm_map.get_position(offset))
+
+    def get_distance_m(name):
+        return estimate_distance_m(centre, Position(**osm_map.get_position(name)))
+
+    return {"centre": centre, "expected": sorted(names, key=get_distance_m)[:MAX_PLACES_PER_KEY]}
 
 
 def describe_case(scenario, case):
@@ -110,6 +142,7 @@ def describe_case(scenario, case):
 def write_fixtures(output_directory):
     with create_temporary_storage("fixtures") as settings, open_session(settings) as session:
         writer = FixtureWriter(settings, session, output_directory)
+        writer.write_cafes()
         town_path = write_town(create_town(), settings.data_directory / "town.osm")
         writer.write_map("town", town_path, GENERATED_MAP_TRIP_COUNT)
         writer.write_scenarios()

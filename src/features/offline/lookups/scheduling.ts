@@ -5,14 +5,17 @@ import type { YieldControl } from '../router/paths';
 /** The longest that a computation keeps taps and position fixes waiting. */
 const TIME_SLICE_MS = 25;
 
-/** Android runs no JavaScript timer while the app is in the background. */
-function areTimersSuspended(): boolean {
+/**
+ * In the background, Android runs JavaScript timers only during a headless task. A trip starts one,
+ * but a reroute must not hang if the system has ended it.
+ */
+function mayTimersBeSuspended(): boolean {
   return Platform.OS === 'android' && AppState.currentState === 'background';
 }
 
 /** Resolves after `delayMs`, or sooner if `signal` aborts or the timer could no longer fire. */
 export function waitAtMost(delayMs: number, signal: AbortSignal): Promise<void> {
-  if (areTimersSuspended() || signal.aborted) {
+  if (mayTimersBeSuspended() || signal.aborted) {
     return Promise.resolve();
   }
   return new Promise(resolve => {
@@ -24,7 +27,7 @@ export function waitAtMost(delayMs: number, signal: AbortSignal): Promise<void> 
     };
     const timer = setTimeout(stopWaiting, delayMs);
     const subscription = AppState.addEventListener('change', () => {
-      if (areTimersSuspended()) {
+      if (mayTimersBeSuspended()) {
         stopWaiting();
       }
     });

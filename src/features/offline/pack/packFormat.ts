@@ -6,6 +6,12 @@ import type { BoundingBox } from '../../../shared/utils/geo';
 export type Extent = [offset: number, length: number];
 export type TableRoot = [extent: Extent, height: number];
 
+export interface PageExtents {
+  search: Extent;
+  landmarks: Extent;
+  detail: Extent;
+}
+
 export type GroupMember = [
   placeIndex: number,
   labelPrefix: string,
@@ -37,7 +43,7 @@ export type KeySummary = [entryCount: number, sample: KeyEntry[]];
 
 /** The key and the value of each sorted table. */
 export interface TableRows {
-  pages: [page: number, extents: { search: Extent; detail: Extent }];
+  pages: [page: number, extents: PageExtents];
   pagesByCell: [cell: number, pages: [page: number, bbox: BoundingBox][]];
   placeGroups: [groupId: number, group: PlaceGroup];
   placesByKey: [key: string, summary: KeySummary];

@@ -1,23 +1,28 @@
 import { doBoxesOverlap, type BoundingBox } from '../../../shared/utils/geo';
 import { getItemAt } from '../../routing/sortedArrays';
 import { BoundedCache } from '../pack/BoundedCache';
-import { CELL_SIZE_DEG, listCells } from '../pack/packFormat';
+import { CELL_SIZE_DEG, listCells, type PageExtents } from '../pack/packFormat';
 import type { RegionPack } from '../pack/RegionPack';
 import {
   EDGES_PER_BLOCK,
+  LANDMARK_COLUMN_COUNT,
   MICRODEGREES_PER_DEGREE,
-  PAGE_MASK,
-  PAGE_SHIFT,
   readDetailPage,
   readSearchPage,
   type DetailPage,
   type GraphTables,
   type SearchPage,
 } from './graphFormat';
+import * as graphFormat from './graphFormat';
 
-/** A search page is about 95 kB, and a detail page 45 kB. */
+// The bundler turns each use of an imported name into a call, and these are used for every edge.
+const { PAGE_MASK, PAGE_SHIFT } = graphFormat;
+
+/** A search page is about 30 kB, and a detail page 45 kB. */
 const CACHED_SEARCH_PAGE_COUNT = 256;
 const CACHED_DETAIL_PAGE_COUNT = 64;
+/** All 64 kB of a page's landmarks are read only at the ends of a trip. */
+const CACHED_LANDMARK_PAGE_COUNT = 4;
 
 /** A part of an edge. Offsets are measured in its direction of travel. */
 export interface Span {
@@ -39,13 +44,16 @@ export class Graph {
   readonly dataVersion: string;
   readonly timeZone: string;
   readonly searchPages = new BoundedCache(CACHED_SEARCH_PAGE_COUNT, (page: number) => {
-    const bytes = this.readPage(page, 'search');
-    return bytes && readSearchPage(bytes);
+    const location = this.locatePage(page);
+    return location && readSearchPage(location.pack.readBlock(location.extents.search));
   });
   private readonly detailPages = new BoundedCache(CACHED_DETAIL_PAGE_COUNT, (page: number) => {
-    const bytes = this.readPage(page, 'detail');
-    return bytes && readDetailPage(bytes);
+    const location = this.locatePage(page);
+    return location && readDetailPage(location.pack.readBlock(location.extents.detail));
   });
+  private readonly landmarkPages = new BoundedCache(CACHED_LANDMARK_PAGE_COUNT, (page: number) =>
+    this.readLandmarkColumns(page << PAGE_SHIFT, 0, LANDMARK_COLUMN_COUNT),
+  );
 
   constructor(private readonly packs: RegionPack[]) {
     const pack = getItemAt(packs, 0);
@@ -64,6 +72,21 @@ export class Graph {
 
   getDetailPage(edge: number): DetailPage {
     return this.detailPages.getValue(edge >> PAGE_SHIFT) ?? throwMissingEdge(edge);
+  }
+
+  /** Returns one column of the landmark distances in the page of `edge`. */
+  readLandmarkColumn(edge: number, column: number): Uint16Array {
+    return this.readLandmarkColumns(edge, column, 1);
+  }
+
+  /** Returns every landmark distance of `edge`, by column. */
+  readLandmarkRow(edge: number): number[] {
+    const distances = this.landmarkPages.getValue(edge >> PAGE_SHIFT);
+    const columnLength = distances.length / LANDMARK_COLUMN_COUNT;
+    return Array.from(
+      { length: LANDMARK_COLUMN_COUNT },
+      (_, column) => distances[column * columnLength + (edge & PAGE_MASK)]!,
+    );
   }
 
   getEdge(edge: number): EdgeRecord {
@@ -118,11 +141,23 @@ export class Graph {
     return edges;
   }
 
-  private readPage(page: number, part: 'search' | 'detail'): Uint8Array | null {
+  private readLandmarkColumns(edge: number, firstColumn: number, columnCount: number): Uint16Array {
+    const { pack, extents } = this.locatePage(edge >> PAGE_SHIFT) ?? throwMissingEdge(edge);
+    const [offset, length] = extents.landmarks;
+    const columnBytes = length / LANDMARK_COLUMN_COUNT;
+    const bytes = pack.readBlock([offset + firstColumn * columnBytes, columnCount * columnBytes]);
+    return new Uint16Array(
+      bytes.buffer,
+      bytes.byteOffset,
+      bytes.length / Uint16Array.BYTES_PER_ELEMENT,
+    );
+  }
+
+  private locatePage(page: number): { pack: RegionPack; extents: PageExtents } | null {
     for (const pack of this.packs) {
       const extents = pack.findValue('pages', page);
       if (extents) {
-        return pack.readBlock(extents[part]);
+        return { pack, extents };
       }
     }
     return null;

@@ -35,8 +35,12 @@ export function admitsVehicle({ ruleEffects, forbiddenEffects }: Costing, rule: 
 
 /** Returns the delay on a span, or IMPASSABLE if it enters a closure. It may leave one. */
 export function getTrafficDelayDs(overrides: OverridesByEdge, span: Span): number {
+  const edgeOverrides = overrides.get(span.edge);
+  if (!edgeOverrides) {
+    return 0;
+  }
   let totalDelayDs = 0;
-  for (const { startDm, endDm, delayDs } of overrides.get(span.edge) ?? []) {
+  for (const { startDm, endDm, delayDs } of edgeOverrides) {
     if (delayDs !== IMPASSABLE) {
       const overlapDm = Math.min(span.endDm, endDm) - Math.max(span.startDm, startDm);
       totalDelayDs += Math.floor((delayDs * Math.max(overlapDm, 0)) / (endDm - startDm));

@@ -12,6 +12,9 @@ export interface Point {
   lon: number;
 }
 
+/** In degrees. */
+type LatLon = [lat: number, lon: number];
+
 /** Rounds as the server does. */
 export function roundHalfUp(value: number): number {
   return Math.floor(value + 0.5);
@@ -49,36 +52,37 @@ export function locateOffset(graph: Graph, edge: number, offsetDm: number): Poin
   };
 }
 
-/** Returns the points of a span after its start, in its direction of travel. */
-function listOnwardPoints(graph: Graph, { edge, startDm, endDm }: Span): Point[] {
-  const record = graph.getEdge(edge);
-  const page = graph.getDetailPage(edge);
-  const firstPoint = page.firstPoints[edge & PAGE_MASK]!;
-  const lastPoint = firstPoint + page.pointCounts[edge & PAGE_MASK]! - 1;
-  const points = [];
-  for (let point = firstPoint + 1; point < lastPoint; point++) {
-    const offsetDm = orientOffset(record, page.pointOffsetsDm[point]!);
-    if (startDm < offsetDm && offsetDm < endDm) {
-      points.push({ lat: page.pointLats[point]!, lon: page.pointLons[point]! });
+/** Adds the points of a span after its start to `line`, in its direction of travel. */
+function appendSpan(line: LatLon[], graph: Graph, { edge, startDm, endDm }: Span): void {
+  const { flags, lengthDm } = graph.getEdge(edge);
+  const { firstPoints, pointCounts, pointLats, pointLons, pointOffsetsDm } =
+    graph.getDetailPage(edge);
+  const index = edge & PAGE_MASK;
+  const pointCount = pointCounts[index]!;
+  const isReversed = flags & EdgeFlag.REVERSED;
+  let offsetDm = 0;
+  for (let step = 1; offsetDm < endDm; step++) {
+    const point = firstPoints[index]! + (isReversed ? pointCount - 1 - step : step);
+    offsetDm = isReversed ? lengthDm - pointOffsetsDm[point]! : pointOffsetsDm[point]!;
+    if (offsetDm > endDm) {
+      const { lat, lon } = locateOffset(graph, edge, endDm);
+      line.push(toLatLon(lat, lon));
+    } else if (offsetDm > startDm) {
+      line.push(toLatLon(pointLats[point]!, pointLons[point]!));
     }
   }
-  if (record.flags & EdgeFlag.REVERSED) {
-    points.reverse();
-  }
-  if (endDm > startDm) {
-    points.push(locateOffset(graph, edge, endDm));
-  }
-  return points;
+}
+
+function toLatLon(lat: number, lon: number): LatLon {
+  return [fromMicrodegrees(lat), fromMicrodegrees(lon)];
 }
 
 /** Returns the line along the consecutive `spans`. It has at least two points. */
 export function encodePolyline(graph: Graph, spans: Span[]): string {
   const { edge, startDm } = getItemAt(spans, 0);
-  const start = locateOffset(graph, edge, startDm);
-  const onwardPoints = spans.flatMap(span => listOnwardPoints(graph, span));
-  const points = onwardPoints.length > 0 ? [start, ...onwardPoints] : [start, start];
-  return encode(
-    points.map(({ lat, lon }) => [fromMicrodegrees(lat), fromMicrodegrees(lon)]),
-    POLYLINE_PRECISION,
-  );
+  const { lat, lon } = locateOffset(graph, edge, startDm);
+  const start = toLatLon(lat, lon);
+  const line = [start];
+  spans.filter(span => span.endDm > span.startDm).forEach(span => appendSpan(line, graph, span));
+  return encode(line.length > 1 ? line : [start, start], POLYLINE_PRECISION);
 }

@@ -101,7 +101,6 @@ const SEARCH_ARRAY_NAMES = [
   'turnHumpCounts',
   'turnManeuvers',
   'turnExitCounts',
-  'landmarks',
 ] as const;
 
 const DETAIL_ARRAY_NAMES = [
@@ -144,5 +143,5 @@ export function readSearchPage(bytes: Uint8Array): SearchPage {
 
 export function readDetailPage(bytes: Uint8Array): DetailPage {
   const arrays = readArrays(bytes, DETAIL_ARRAY_NAMES);
-  return { ...arrays, texts: parseJson(arrays.textBytes) };
+  return Object.assign(arrays, { texts: parseJson<string[]>(arrays.textBytes) });
 }

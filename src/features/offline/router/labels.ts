@@ -2,20 +2,21 @@
 
 import { RouteError } from '../../routing/routeError';
 import { EDGES_PER_PAGE, PAGE_MASK, PAGE_SHIFT } from './graphFormat';
+import type { EstimateDuration } from './landmarks';
 
 export const UNREACHED_COST = 2 ** 31 - 1;
-/** 1.5 million edges, three times Greater London, in 20 MB. */
+/** 1.5 million edges, three times Greater London, in 38 MB with their landmarks. */
 const MAX_PAGE_COUNT = 1_500;
 
 export interface LabelPage {
   /** The cost of reaching the start of each edge. */
   costs: Int32Array;
-  /** A lower bound of the remaining cost, once the edge is reached. */
-  estimates: Int32Array;
   /** A negative one is a start, counted from the end of `starts`. */
   predecessors: Int32Array;
   /** 1 if the edge's turns have not been relaxed since its cost last fell. */
   isOpen: Uint8Array;
+  /** Null until an edge of the page is opened. */
+  estimateDuration: EstimateDuration | null;
 }
 
 export class Labels {
@@ -30,7 +31,8 @@ export class Labels {
   }
 
   isReached(edge: number): boolean {
-    return this.getPage(edge >> PAGE_SHIFT).costs[edge & PAGE_MASK] !== UNREACHED_COST;
+    const labels = this.pages.get(edge >> PAGE_SHIFT);
+    return labels !== undefined && labels.costs[edge & PAGE_MASK] !== UNREACHED_COST;
   }
 
   private createPage(page: number): LabelPage {
@@ -39,9 +41,9 @@ export class Labels {
     }
     const labels = {
       costs: new Int32Array(EDGES_PER_PAGE).fill(UNREACHED_COST),
-      estimates: new Int32Array(EDGES_PER_PAGE),
       predecessors: new Int32Array(EDGES_PER_PAGE),
       isOpen: new Uint8Array(EDGES_PER_PAGE),
+      estimateDuration: null,
     };
     this.pages.set(page, labels);
     return labels;

@@ -1,44 +1,52 @@
-import type { IntegerArray } from '../pack/blocks';
-import { LANDMARK_COLUMN_COUNT, PAGE_MASK } from './graphFormat';
-import type { Terminal, Traversal } from './reachability';
+import { LANDMARK_COLUMN_COUNT } from './graphFormat';
+import type { Traversal } from './reachability';
 
-/** Takes a page's landmarks and an edge's index in that page. */
-export type EstimateDuration = (landmarks: IntegerArray, index: number) => number;
+/** The server compares every column. The phone saves more by reading only the strongest. */
+const ACTIVE_COLUMN_COUNT = 8;
 
-/** Returns a function for a lower bound of the cost from an edge to the cheapest of the ends. */
-export function createEstimator({ graph, starts, ends }: Traversal): EstimateDuration {
-  const unitDs = graph.tables.landmark_unit_ds;
-  const rowLength = LANDMARK_COLUMN_COUNT;
-  const getDistance = ({ edge }: Terminal, column: number) =>
-    graph.getSearchPage(edge).landmarks[(edge & PAGE_MASK) * rowLength + column]!;
+/** Returns a lower bound of the cost to the cheapest end, from the edge at `index` of one page. */
+export type EstimateDuration = (index: number) => number;
 
-  const rankedColumns = Array.from({ length: rowLength }, (_, column) => {
-    const goal = Math.max(
-      ...ends.map(end => getDistance(end, column) + 1 - Math.floor(end.cost / unitDs)),
+export class Estimator {
+  private readonly activeColumns: { column: number; goal: number }[];
+
+  constructor(private readonly traversal: Traversal) {
+    const { graph, starts, ends } = traversal;
+    const startRows = starts.map(({ edge }) => graph.readLandmarkRow(edge));
+    const goalRows = ends.map(({ edge, cost }) => {
+      const margin = 1 - Math.floor(cost / graph.tables.landmark_unit_ds);
+      return graph.readLandmarkRow(edge).map(distance => distance + margin);
+    });
+    this.activeColumns = Array.from({ length: LANDMARK_COLUMN_COUNT }, (_, column) => {
+      const goal = Math.max(...goalRows.map(row => row[column]!));
+      const startBound = Math.min(...startRows.map(row => row[column]!)) - goal;
+      return { column, goal, startBound };
+    })
+      .sort((first, second) => second.startBound - first.startBound)
+      .slice(0, ACTIVE_COLUMN_COUNT);
+  }
+
+  /** Reads the page of `edge`. An interpreter takes twice as long with a loop over the columns. */
+  loadPage(edge: number): EstimateDuration {
+    const { graph } = this.traversal;
+    const unitDs = graph.tables.landmark_unit_ds;
+    const [column0, column1, column2, column3, column4, column5, column6, column7] =
+      this.activeColumns.map(({ column }) => graph.readLandmarkColumn(edge, column));
+    const [goal0, goal1, goal2, goal3, goal4, goal5, goal6, goal7] = this.activeColumns.map(
+      ({ goal }) => goal,
     );
-    const startBound = Math.min(...starts.map(start => getDistance(start, column))) - goal;
-    return { column, goal, startBound };
-  }).sort((first, second) => second.startBound - first.startBound);
-
-  // The server loops over every column. An interpreter is faster with the best eight, unrolled.
-  const [column0, column1, column2, column3, column4, column5, column6, column7] =
-    rankedColumns.map(({ column }) => column);
-  const [goal0, goal1, goal2, goal3, goal4, goal5, goal6, goal7] = rankedColumns.map(
-    ({ goal }) => goal,
-  );
-  return (landmarks, index) => {
-    const row = index * rowLength;
-    const bound = Math.max(
-      0,
-      landmarks[row + column0!]! - goal0!,
-      landmarks[row + column1!]! - goal1!,
-      landmarks[row + column2!]! - goal2!,
-      landmarks[row + column3!]! - goal3!,
-      landmarks[row + column4!]! - goal4!,
-      landmarks[row + column5!]! - goal5!,
-      landmarks[row + column6!]! - goal6!,
-      landmarks[row + column7!]! - goal7!,
-    );
-    return bound * unitDs;
-  };
+    return index =>
+      unitDs *
+      Math.max(
+        0,
+        column0![index]! - goal0!,
+        column1![index]! - goal1!,
+        column2![index]! - goal2!,
+        column3![index]! - goal3!,
+        column4![index]! - goal4!,
+        column5![index]! - goal5!,
+        column6![index]! - goal6!,
+        column7![index]! - goal7!,
+      );
+  }
 }

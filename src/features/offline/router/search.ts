@@ -19,7 +19,7 @@ import type { SearchPage } from './graphFormat';
 import * as graphFormat from './graphFormat';
 import type { LabelPage } from './labels';
 import * as labelFormat from './labels';
-import { createEstimator, type EstimateDuration } from './landmarks';
+import { Estimator } from './landmarks';
 import type { Approach, Traversal } from './reachability';
 
 // The bundler turns each use of an imported name into a call, which the inner loop cannot afford.
@@ -45,7 +45,7 @@ export class LandmarkSearch {
   hasLeftPacks = false;
   /** Edges by their estimated total cost. */
   private readonly queue = new BucketQueue();
-  private readonly estimateDuration: EstimateDuration;
+  private readonly estimator: Estimator;
   private readonly endEdges: Set<number>;
   private bestCost: number;
   private bestEndIndex = NOT_FOUND;
@@ -60,7 +60,7 @@ export class LandmarkSearch {
     maxCost: number,
   ) {
     const { starts, ends } = traversal;
-    this.estimateDuration = createEstimator(traversal);
+    this.estimator = new Estimator(traversal);
     this.endEdges = new Set(ends.map(end => end.edge));
     this.bestCost = maxCost;
     starts.forEach(({ edge, cost }, index) => {
@@ -192,18 +192,15 @@ export class LandmarkSearch {
 
   private openEdge(edge: number, page: SearchPage, labels: LabelPage, cost: number): void {
     const index = edge & PAGE_MASK;
-    const isNew = labels.costs[index] === UNREACHED_COST;
     labels.costs[index] = cost;
     const isDeadEnd = page.turnBounds[index] === page.turnBounds[index + 1];
     if (isDeadEnd && !this.endEdges.has(edge)) {
       return;
     }
-    if (isNew) {
-      const { layerByEdge, outerLayer } = this.approach;
-      const penaltyDs = outerLayer && (layerByEdge.get(edge) ?? outerLayer) * ACCESS_PENALTY_DS;
-      labels.estimates[index] = this.estimateDuration(page.landmarks, index) + penaltyDs;
-    }
+    const { layerByEdge, outerLayer } = this.approach;
+    const penaltyDs = outerLayer && (layerByEdge.get(edge) ?? outerLayer) * ACCESS_PENALTY_DS;
+    labels.estimateDuration ??= this.estimator.loadPage(edge);
     labels.isOpen[index] = 1;
-    this.queue.pushEdge(edge, cost + labels.estimates[index]!);
+    this.queue.pushEdge(edge, cost + labels.estimateDuration(index) + penaltyDs);
   }
 }

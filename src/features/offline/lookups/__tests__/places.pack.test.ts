@@ -1,3 +1,4 @@
+import { isCancel } from 'axios';
 import { createFix } from '../../../../../dev/testing/createFix';
 import { createVehicle } from '../../../../../dev/testing/createVehicle';
 import { installPacks } from '../../../../../dev/testing/packFixtures';
@@ -48,6 +49,15 @@ test('a search that times out is answered from the pack', async () => {
   services.server.setTimeoutFailure('POST /places/search');
 
   expect(await searchLabels('13 weir rd')).toContain('13 Weir Road');
+});
+
+test('a search under way is cancelled by the next keystroke', async () => {
+  const controller = new AbortController();
+  const search = findPlaces('13 weir rd', controller.signal);
+
+  controller.abort();
+
+  await expect(search.catch(isCancel)).resolves.toBe(true);
 });
 
 test('an address that is saved, and is in two packs, is listed once', async () => {
