@@ -12,7 +12,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from clearway.imagery.models import StreetPhoto
-from clearway.imagery.store import PhotoImporter
+from clearway.imagery.store import PhotoImporter, get_photo_path
 from dev.osm_document import get_position
 from dev.sample_town.houses import Building
 from dev.sample_town.town import Town
@@ -21,6 +21,7 @@ from dev.street_scenes.geotag import create_exif
 from dev.street_scenes.house_front import HouseFront
 from dev.street_scenes.scene import draw_scene
 
+SAMPLE_FILE_NAME_PREFIX = "Sample - "
 SPREAD_SCENE_COUNT = 30
 MAX_NEIGHBOUR_GAP_M = 6
 CAPTURE_DATE = date(2026, 6, 18)
@@ -83,10 +84,19 @@ def create_photo(town: Town, subject: Building) -> BytesIO:
     return photo
 
 
+def delete_samples_without_files(session: Session, data_directory: Path) -> None:
+    """A new checkout has an empty `data_directory`, but can use a database seeded earlier."""
+    is_sample = StreetPhoto.file_name.startswith(SAMPLE_FILE_NAME_PREFIX)
+    for photo in session.scalars(select(StreetPhoto).where(is_sample)).all():
+        if not get_photo_path(data_directory, photo.id).exists():
+            session.delete(photo)
+
+
 def seed_street_scenes(session: Session, data_directory: Path, town: Town) -> None:
+    delete_samples_without_files(session, data_directory)
     stored_file_names = set(session.scalars(select(StreetPhoto.file_name)))
     importer = PhotoImporter(session, data_directory)
     for subject in select_subjects(town):
-        file_name = f"Sample - {get_address(subject)}.jpg"
+        file_name = f"{SAMPLE_FILE_NAME_PREFIX}{get_address(subject)}.jpg"
         if file_name not in stored_file_names:
             importer.import_file(file_name, create_photo(town, subject))
