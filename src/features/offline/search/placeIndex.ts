@@ -80,6 +80,7 @@ function listKeyEntries(
     return sample;
   }
   // No other entry has a lower tier, so one must be near to outrank the last of the best so far.
+  // A negative radius means that none can.
   const [, minTier] = sample.at(-1)!;
   let entries = sample;
   for (const maxRadiusM of COMMON_KEY_RADII_M) {
