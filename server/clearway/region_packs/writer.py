@@ -13,7 +13,7 @@ import numpy as np
 from clearway.graph_build.tables import Integers
 
 # Raise it with any change to what a pack holds, here and in RegionPack.ts.
-PACK_FORMAT_VERSION = 3
+PACK_FORMAT_VERSION = 1
 MAGIC = b"CWPK"
 # The magic, the format version and the extent of the header.
 PREAMBLE = struct.Struct("<4sIII")

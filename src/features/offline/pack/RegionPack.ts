@@ -3,7 +3,7 @@ import { BoundedCache } from './BoundedCache';
 import type { Extent, PackHeader, TableName, TableRoot, TableRows } from './packFormat';
 import { TableNode, type TableKey } from './TableNode';
 
-export const PACK_FORMAT_VERSION = 3;
+export const PACK_FORMAT_VERSION = 1;
 /** "CWPK", read as a little-endian integer. */
 const MAGIC = 0x4b505743;
 const PREAMBLE_FIELD_COUNT = 4;
