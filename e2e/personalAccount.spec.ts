@@ -14,7 +14,7 @@ test(
 
     await getTab(app, 'Account').click();
     await getButton(app, /^Vehicles/).click();
-    await expect(app.getByRole('radio', { name: /Medic 1 2\.4 m wide/ })).toBeChecked();
+    await expect(app.getByRole('radio', { name: /Medic 1 2\.4\sm wide/ })).toBeChecked();
   },
 );
 

@@ -8,9 +8,11 @@ import { useTripStore } from '../../../store/tripStore';
 import { HudChip } from '../../map/components/HudChip';
 import { useGuidance } from '../hooks/useGuidance';
 
+const MAX_FULL_CHIP_COUNT = 2;
+
 interface RouteChipsProps {
   route: Route;
-  /** Reduces every chip after the first to its icon, so that they share one row. */
+  /** Reduces every chip after the first to its icon, as three or more chips also do. */
   isCompact: boolean;
 }
 
@@ -40,7 +42,11 @@ export function RouteChips({ route, isCompact }: RouteChipsProps): ReactElement 
   return (
     <>
       {chips.map((chip, index) => (
-        <HudChip key={chip.icon} {...chip} isIconOnly={isCompact && index > 0} />
+        <HudChip
+          key={chip.icon}
+          {...chip}
+          isIconOnly={index > 0 && (isCompact || chips.length > MAX_FULL_CHIP_COUNT)}
+        />
       ))}
     </>
   );

@@ -132,6 +132,12 @@ function DepartureChip(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    columnGap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
   lowerChips: { marginTop: spacing.sm },
 });
