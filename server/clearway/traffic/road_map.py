@@ -27,6 +27,8 @@ BUILDING_PRECISION = 0.25
 # Sized for the larger labels that editor.css sets on a phone.
 LABEL_CHARACTER_WIDTH = 13
 LABEL_GAP = 28
+# Clear of the edges, and of the scale bar and the attribution along the bottom.
+LABEL_AREA = shapely.box(LABEL_GAP, LABEL_GAP, VIEW_BOX_SIDE - LABEL_GAP, VIEW_BOX_SIDE - 56)
 STRAIGHT_TOLERANCE = 6
 # Past the middle, so that the arrows of the two directions point away from each other.
 ARROW_FRACTION = 0.7
@@ -90,7 +92,7 @@ def format_arrow_transform(line: LineString) -> str:
 
 def find_label_baseline(road_name: str, lines: Sequence[LineString]) -> LineString | None:
     """Return the middle of the road's longest visible straight, or None if the name is longer."""
-    visible = shapely.line_merge(MultiLineString(lines)).intersection(VIEW_BOX)
+    visible = shapely.line_merge(MultiLineString(lines)).intersection(LABEL_AREA)
     straights = [
         # Sorting the ends makes the text run from left to right.
         LineString(sorted(ends))
