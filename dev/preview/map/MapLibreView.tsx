@@ -104,6 +104,8 @@ function reportBusyState(map: MapLibreMap): void {
   map.on('dataloading', () => setBusy(true));
   map.on('render', () => setBusy(true));
   map.on('idle', () => setBusy(false));
+  // `idle` follows only a render, and a tile that fails to load causes none.
+  map.on('error', () => map.triggerRepaint());
 }
 
 function getViewport(map: MapLibreMap): MapViewport {
