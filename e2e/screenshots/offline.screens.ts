@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { Download, Region } from '../../src/store/regionStore';
 import { getButton, getTab, setOnline } from '../support/app';
 import { captureState, captureTransientState } from './support/capture';
@@ -37,21 +37,27 @@ async function showRegions(page: Page, regions: Region[]): Promise<void> {
   await page.evaluate(changes => window.previewStores.regions.setState(changes), state);
 }
 
+/** The box is sized for the display on which the screen opens. */
+async function reopenAddRegion(page: Page, expectedText = 'roads, addresses, map'): Promise<void> {
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Add region').click();
+  await waitForText(page, expectedText);
+}
+
 test('adding and listing regions', async ({ signedInApp: app }) => {
   await getTab(app, 'Offline').click();
   await captureState(app, 'empty');
 
   await getButton(app, 'Add region').click();
-  const waitForEstimate = () => expect(getButton(app, 'Download')).toBeEnabled();
-  await captureTransientState(app, 'add', waitForEstimate, MAP_DISPLAYS);
+  await captureTransientState(app, 'add', () => reopenAddRegion(app), MAP_DISPLAYS);
 
-  await getButton(app, 'Draw box').click();
-  await captureTransientState(app, 'add-drawing', waitForEstimate);
-  await getButton(app, 'Cancel drawing').click();
+  await captureTransientState(app, 'add-drawing', async () => {
+    await reopenAddRegion(app);
+    await getButton(app, 'Draw box').click();
+  });
 
   await failRequests(app, '/regions/estimate', { status: 422, code: 'region_too_large' });
-  await getButton(app, 'Zoom out').click();
-  await captureTransientState(app, 'add-too-large', () => waitForText(app, 'too large'));
+  await captureTransientState(app, 'add-too-large', () => reopenAddRegion(app, 'too large'));
   await getButton(app, 'Back').click();
 
   await stallRequests(app, '/regions/**');
