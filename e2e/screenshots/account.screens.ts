@@ -70,7 +70,7 @@ test('a work account', async ({ app }) => {
     name: 'Ymddiriedolaeth Brifysgol GIG Gwasanaethau Ambiwlans',
     seatLimit: 3,
   });
-  const email = `alexandra.pemberton@${domain}`;
+  const email = `rapid-response-unit@${domain}`;
   await signInWithWorkAccount(app, email);
   await saveVehicle(app);
   await getTab(app, 'Account').click();

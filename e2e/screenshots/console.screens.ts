@@ -57,7 +57,7 @@ test('sign-in, closures and street photos', async ({ page }) => {
 
 test('members and their activity', async ({ app, browser }) => {
   const domain = await createOrganisation(ORGANISATION);
-  const memberEmail = `alexandra.pemberton@${domain}`;
+  const memberEmail = `rapid-response-unit@${domain}`;
   await signInWithWorkAccount(app, memberEmail);
   await saveVehicle(app);
   await getButton(app, 'Share location').click();
