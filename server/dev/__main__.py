@@ -40,7 +40,7 @@ def serve_api() -> None:
     for port in (settings.api_port, settings.smtp_port):
         if is_port_in_use(port):
             sys.exit(f"Port {port} is in use: stop the other server, or set API_PORT.")
-    with MailSink(settings.smtp_port) as mail_sink:
+    with MailSink(settings.smtp_port, prints_codes=True) as mail_sink:
         uvicorn.run(
             create_dev_app(settings, mail_sink),
             host=LOOPBACK_ADDRESS,

@@ -21,8 +21,9 @@ class ReceivedCode(ApiModel):
 class MailSink:
     """Listens on 127.0.0.1:`port` for the duration of a `with` block."""
 
-    def __init__(self, port: int) -> None:
+    def __init__(self, port: int, *, prints_codes: bool = False) -> None:
         self.port = port
+        self._prints_codes = prints_codes
         self._code_by_email: dict[str, ReceivedCode] = {}
         self._latest_code: ReceivedCode | None = None
         self._controller = Controller(
@@ -42,6 +43,8 @@ class MailSink:
             for email in envelope.rcpt_tos:
                 self._latest_code = ReceivedCode(email=email, code=match[1].decode())
                 self._code_by_email[email] = self._latest_code
+                if self._prints_codes:
+                    print(f"Sign-in code for {email}: {self._latest_code.code}", flush=True)
         return "250 OK"
 
     def get_latest_code(self, email: str | None = None) -> ReceivedCode:
