@@ -1,11 +1,11 @@
 import shutil
 import socket
+import subprocess
+import sys
 
 import pytest
-from typer.testing import CliRunner
 
 from clearway.map_import.errors import InvalidMapFileError
-from dev.__main__ import cli
 from dev.sample_trips import get_trips_path
 from dev.seed import seed_map
 from dev.settings import DevSettings
@@ -66,12 +66,14 @@ def test_search_text_of_each_sample_trip_finds_its_address(
         assert response.json()["places"][0]["label"] == trip.search_text
 
 
-def test_unreachable_database_gives_one_sentence():
+def test_unreachable_database_gives_one_sentence(monkeypatch, pytestconfig):
     with socket.socket() as unused_socket:
         unused_socket.bind(("127.0.0.1", 0))
         database_url = f"postgresql://127.0.0.1:{unused_socket.getsockname()[1]}/clearway"
+        monkeypatch.setenv("DATABASE_URL", database_url)
 
-        result = CliRunner().invoke(cli, ["prepare"], env={"DATABASE_URL": database_url})
+        command = [sys.executable, "-m", "dev", "prepare"]
+        result = subprocess.run(command, cwd=pytestconfig.rootpath, capture_output=True, text=True)
 
-    [line] = result.output.splitlines()
+    [line] = result.stderr.splitlines()
     assert line.startswith("Cannot connect to PostgreSQL")
