@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
 import { createOrganisation } from '../support/accounts';
 import { getButton } from '../support/app';
 import { openConsoleLink, signInToConsole } from '../support/console';
@@ -15,7 +16,7 @@ async function capturePage(page: Page, stateName: string): Promise<void> {
   await captureState(page, stateName, CONSOLE_DISPLAYS);
 }
 
-async function chooseFile(page: Page, name: string, content: string): Promise<void> {
+async function chooseFile(page: Page, name: string, content: string | Buffer): Promise<void> {
   const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
   await page.locator('input[type="file"]').setInputFiles(file);
 }
@@ -50,6 +51,16 @@ test('sign-in, closures and street photos', async ({ page }) => {
   await chooseFile(page, 'entrance.jpg', 'Not a photo');
   await getButton(page, 'Upload').click();
   await capturePage(page, 'street-photos-rejected');
+
+  const photo = execFileSync('uv', ['run', 'python', '-m', 'dev.street_scenes'], { cwd: 'server' });
+  await chooseFile(page, 'entrance.jpg', photo);
+  await getButton(page, 'Upload').click();
+  await capturePage(page, 'street-photos');
+
+  await getButton(page, /^Delete/)
+    .first()
+    .click();
+  await capturePage(page, 'street-photo-delete');
 
   await page.goto(`${API_URL}/console/members/00000000-0000-0000-0000-000000000000`);
   await capturePage(page, 'not-found');

@@ -20,9 +20,12 @@ const LARGE_TEXT: Display = { ...SMALL_PHONE, hasLargeText: true };
 // A page stays on the last display of its list, so each list of the app ends with PHONE at night.
 export const PORTRAIT_DISPLAYS = [SMALL_PHONE, PHONE];
 export const MAIN_SCREEN_DISPLAYS = [LARGE_TEXT, ...PORTRAIT_DISPLAYS];
-export const MAP_DISPLAYS = [LANDSCAPE, ...PORTRAIT_DISPLAYS];
+export const MAP_DISPLAYS = [
+  ...applyMapTheme('day', [PHONE]),
+  ...applyMapTheme('night', [LANDSCAPE, ...PORTRAIT_DISPLAYS]),
+];
 export const MAIN_MAP_DISPLAYS = [
-  ...applyMapTheme('day', MAP_DISPLAYS),
+  ...applyMapTheme('day', [LANDSCAPE, ...PORTRAIT_DISPLAYS]),
   ...applyMapTheme('night', [SMALL_LANDSCAPE, LANDSCAPE, ...MAIN_SCREEN_DISPLAYS]),
 ];
 export const CONSOLE_DISPLAYS = [...PORTRAIT_DISPLAYS, DESKTOP];
