@@ -14,9 +14,10 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { colors, radii, sizes, spacing } from '../constants/theme';
+import { colors, sizes, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { SheetHandle } from './SheetHandle';
+import { sheetStyles } from './sheetStyles';
 
 const MIN_CLOSING_DRAG_DISTANCE = 64;
 
@@ -133,11 +134,8 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.accentBorder,
-    backgroundColor: colors.background,
+    ...sheetStyles.topEdge,
+    ...sheetStyles.surface,
   },
   dockedSheet: { maxWidth: sizes.dockedModalWidth, alignSelf: 'flex-start' },
   header: { paddingHorizontal: spacing.lg },

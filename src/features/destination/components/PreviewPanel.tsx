@@ -5,7 +5,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '../../../shared/components/AppText';
 import { SheetHandle } from '../../../shared/components/SheetHandle';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, shadows, sizes, spacing } from '../../../shared/constants/theme';
+import { sheetStyles } from '../../../shared/components/sheetStyles';
+import { shadows, sizes, spacing } from '../../../shared/constants/theme';
 import { useSheetDrag } from '../../guidance/hooks/useSheetDrag';
 import { useMapLayout } from '../../map/hooks/useMapLayout';
 
@@ -85,11 +86,8 @@ export function PreviewPanel({
 const styles = StyleSheet.create({
   frame: { position: 'absolute', bottom: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.accentBorder,
-    backgroundColor: colors.background,
+    ...sheetStyles.topEdge,
+    ...sheetStyles.surface,
     boxShadow: shadows.overMap,
   },
   bottomPanel: { maxHeight: '66%' },

@@ -5,7 +5,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { SheetHandle } from '../../../shared/components/SheetHandle';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radii, shadows, sizes, spacing } from '../../../shared/constants/theme';
+import { sheetStyles } from '../../../shared/components/sheetStyles';
+import { radii, shadows, sizes, spacing } from '../../../shared/constants/theme';
 import { useMapLayout } from '../../map/hooks/useMapLayout';
 import { useSheetDrag } from '../hooks/useSheetDrag';
 
@@ -82,15 +83,12 @@ export function TripSheet({
 const styles = StyleSheet.create({
   surface: {
     position: 'absolute',
-    borderColor: colors.accentBorder,
-    backgroundColor: colors.background,
+    ...sheetStyles.surface,
     boxShadow: shadows.overMap,
   },
   sheet: {
     bottom: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
+    ...sheetStyles.topEdge,
   },
   header: { paddingTop: spacing.lg + spacing.xs, paddingBottom: spacing.md },
   details: { overflow: 'hidden' },

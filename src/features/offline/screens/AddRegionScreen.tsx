@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../../shared/constants/theme';
+import { sheetStyles } from '../../../shared/components/sheetStyles';
+import { shadows, spacing } from '../../../shared/constants/theme';
 import type { EdgePadding } from '../../../shared/services/mapView';
 import { AppMap } from '../../map/components/AppMap';
 import { MapCamera } from '../../map/components/MapCamera';
@@ -98,11 +99,8 @@ const styles = StyleSheet.create({
   },
   panel: {
     flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.accentBorder,
-    backgroundColor: colors.background,
+    ...sheetStyles.topEdge,
+    ...sheetStyles.surface,
     boxShadow: shadows.overMap,
   },
   dockedPanel: { marginLeft: spacing.md },
