@@ -13,15 +13,11 @@ from clearway.routing.traffic_overrides import NO_TRAFFIC
 from dev.sample_town.osm_export import write_town
 from dev.sample_town.town import create_town
 from dev.sample_town.trips import create_sample_trips, get_address
+from tests.routing.support import AMBULANCE
 
 DEFAULT_EXEMPTION_KINDS = ["restrictedTurn", "busGate", "ltnFilter", "busLane"]
-AMBULANCE = {
-    "vehicleClass": "ambulance",
-    "widthM": 2.4,
-    "heightM": 2.8,
-    "lengthM": 6.9,
-    "weightT": 5,
-    "useExemptions": True,
+EXEMPT_AMBULANCE = {
+    **AMBULANCE,
     "exemptionKinds": DEFAULT_EXEMPTION_KINDS,
 }
 
@@ -51,7 +47,7 @@ def route_trip(osm_path, sample_trips):
         request = RouteRequest(
             origin=trips[trip_id].start.model_dump(),
             destination=trips[trip_id].destination.model_dump(),
-            profile=AMBULANCE | profile,
+            profile=EXEMPT_AMBULANCE | profile,
             patient_mode=patient_mode,
             avoid_traffic=False,
         )

@@ -13,15 +13,11 @@ from typer.testing import CliRunner
 from clearway.cli import cli
 from clearway.traffic.road_map import MapView
 from clearway.traffic.stretches import StretchKey
+from tests.routing.support import AMBULANCE
 from tests.support.osm import OsmMap
 
-AMBULANCE = {
-    "vehicleClass": "ambulance",
-    "widthM": 2.4,
-    "heightM": 2.8,
-    "lengthM": 6.9,
-    "weightT": 5,
-    "useExemptions": True,
+EXEMPT_AMBULANCE = {
+    **AMBULANCE,
     "exemptionKinds": ["restrictedTurn", "busGate", "ltnFilter", "busLane", "noEntry"],
 }
 
@@ -46,7 +42,7 @@ def compute_route(osm_map, member_client):
         body = {
             "origin": osm_map.get_position(origin),
             "destination": osm_map.get_position(destination),
-            "profile": AMBULANCE,
+            "profile": EXEMPT_AMBULANCE,
             "patientMode": False,
             "avoidTraffic": avoid_traffic,
         }
